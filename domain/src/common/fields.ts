@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+export const MAX_SHORT_TEXT_LENGTH = 80;
+const MAX_EMAIL_LENGTH = 254;
+
+/** Excludes `/` and Firestore's reserved `__…__` form, so an id addresses exactly one document. */
+export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
+
+/** A required single-line text: a name, title, room or label. Whitespace runs become one space. */
+export const shortTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .min(1)
+  .max(MAX_SHORT_TEXT_LENGTH);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email());
+
+/** A day with no timezone, as `YYYY-MM-DD`. String order is chronological order. */
+export const calendarDateSchema = z.iso.date();
+export type CalendarDate = z.infer<typeof calendarDateSchema>;
+
+const firestoreTimestampSchema = z
+  .object({ seconds: z.number(), nanoseconds: z.number() })
+  .transform(({ seconds, nanoseconds }) => seconds * 1000 + Math.floor(nanoseconds / 1e6));
+
+/** Reads a Firestore Timestamp of either SDK, or a stored number, as epoch milliseconds. */
+export const epochMsSchema = z.union([z.number(), firestoreTimestampSchema]);
+export type EpochMs = z.infer<typeof epochMsSchema>;
+
+/** Returns a schema for exactly `byteCount` bytes in lowercase hexadecimal. */
+export function createHexSchema(byteCount: number): z.ZodString {
+  return z.string().regex(new RegExp(`^[0-9a-f]{${byteCount * 2}}$`));
+}

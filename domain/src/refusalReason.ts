@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** Why a callable refused a request. Sent as `details.reason` of an `HttpsError`. */
+export const refusalReasonSchema = z.enum([
+  'unauthenticated',
+  'permissionDenied',
+  'recentSignInRequired',
+  'invalidInput',
+  'notFound',
+  'emailInUse',
+  'cardNumberInUse',
+  'invalidStatusTransition',
+  'memberNotActive',
+  'deviceCodeInUse',
+  'deviceLimitReached',
+  'deviceNotActive',
+  'deviceDisabled',
+  'invalidSignature',
+]);
+export type RefusalReason = z.infer<typeof refusalReasonSchema>;

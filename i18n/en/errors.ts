@@ -1,0 +1,23 @@
+/** One message for each `FailureReason`. */
+export const errors = {
+  accountDisabled: 'This account has been disabled. Ask your centre for help.',
+  cardNumberInUse: 'Another member already has this card number.',
+  deviceCodeInUse: 'This phone’s code is already in use. Ask your centre for help.',
+  deviceDisabled: 'This phone is disabled',
+  deviceLimitReached: 'You can register up to 10 phones a day. Try again tomorrow.',
+  deviceNotActive: 'This phone hasn’t been activated yet.',
+  emailInUse: 'There’s already an account with this e-mail.',
+  invalidCredentials: 'Wrong e-mail or password',
+  invalidInput: 'Some details aren’t valid. Check them and try again.',
+  invalidSignature: 'This phone’s badge couldn’t be verified.',
+  invalidStatusTransition: 'This member’s status has just changed. Check it and try again.',
+  memberNotActive: 'This membership isn’t active.',
+  networkUnavailable: 'Can’t reach the server. Check your connection and try again.',
+  notFound: 'This item no longer exists.',
+  permissionDenied: 'Your account isn’t allowed to do this.',
+  recentSignInRequired: 'Enter your password to continue.',
+  tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
+  unauthenticated: 'You’ve been signed out. Sign in again.',
+  unknown: 'Something went wrong. Try again.',
+  weakPassword: 'Choose a stronger password.',
+};

@@ -1,0 +1,5 @@
+export const navigation = {
+  badge: 'Badge',
+  registrations: 'Registrations',
+  members: 'Members',
+};

@@ -1,0 +1,3 @@
+import type { badge as source } from '../en/badge';
+
+export const badge: typeof source = {};

@@ -1,0 +1,15 @@
+import type { validation as source } from '../en/validation';
+
+export const validation: typeof source = {
+  required: 'Compila questo campo.',
+  invalidValue: 'Controlla questo valore.',
+  invalidEmail: 'Inserisci un’e-mail come nome@esempio.it.',
+  tooShort: 'Usa almeno {{limit, number}} caratteri.',
+  tooLong: 'Usa al massimo {{limit, number}} caratteri.',
+  tooSmall: 'Il minimo è {{limit, number}}.',
+  tooBig: 'Il massimo è {{limit, number}}.',
+  invalidDate: 'Inserisci una data reale, con l’anno a quattro cifre.',
+  dateInFuture: 'La data non può essere nel futuro.',
+  invalidTimezone: 'Scegli un fuso orario, ad esempio Europe/Rome.',
+  invalidCardNumber: 'Inserisci le lettere o le cifre della tessera.',
+};

@@ -1,0 +1,20 @@
+import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { ReaderTransport } from './reader/ReaderTransport';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { SecureStorage } from './storage/SecureStorage';
+
+export interface DeviceInfo {
+  platform: string;
+  modelName: string | null;
+  /** The user's BCP 47 language tags, most preferred first. */
+  languageTags: string[];
+}
+
+/** The phone's hardware and storage, behind interfaces. */
+export interface DeviceServices {
+  deviceInfo: DeviceInfo;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  networkMonitor: NetworkMonitor;
+  readerTransport: ReaderTransport;
+}
