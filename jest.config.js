@@ -1,0 +1,63 @@
+const { availableParallelism } = require('node:os');
+
+const SERVER_DIRECTORIES = [
+  'domain',
+  'functions',
+  'tests/functions',
+  'tests/rules',
+  'tests/tooling',
+];
+const IGNORED_DIRECTORIES = ['benchmarks', 'tests/browser', ...SERVER_DIRECTORIES];
+
+// Name prefixes of the packages that ship ES modules, Flow or TypeScript.
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@noble',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest/failOnConsoleError.ts'],
+};
+
+function getTestGlobs(directories) {
+  return directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`);
+}
+
+function createPhoneProject(platform, testMatch) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: '<rootDir>/tests/support/jest/resolveModule.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/support/jest/mockNativeModules.ts',
+    ],
+    testMatch,
+    testPathIgnorePatterns: [
+      '/node_modules/',
+      ...IGNORED_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    ],
+  };
+}
+
+// Expo's fetch needs a native module. Opting out of it leaves Node's fetch in place.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  // The emulators need CPU time too.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // The first render in a worker transpiles React Native's lazily required modules.
+  testTimeout: 120_000,
+  projects: [
+    { ...sharedOptions, displayName: 'node', testMatch: getTestGlobs(SERVER_DIRECTORIES) },
+    createPhoneProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+  ],
+};
