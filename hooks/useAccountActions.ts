@@ -1,0 +1,7 @@
+import type { AccountActions } from '@/sync/session/accountActions';
+
+import { useAppContext } from './AppContext';
+
+export function useAccountActions(): AccountActions {
+  return useAppContext().accountActions;
+}

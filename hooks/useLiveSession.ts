@@ -1,0 +1,30 @@
+import type { Session } from '@varco/domain/accounts/session';
+import { useEffect, useMemo } from 'react';
+
+import { startSessionListeners } from '@/sync/session/sessionListeners';
+
+import { useAppContext } from './AppContext';
+import { useDeviceCredential } from './useDeviceCredential';
+import { useSessionStore } from './useSessionStore';
+
+/** Returns the stored session and keeps it current. The navigator passes it to `SessionContext`. */
+export function useLiveSession(): Session | null {
+  const runtime = useAppContext();
+  const session = useSessionStore((state) => state.session);
+  const deviceCode = useDeviceCredential()?.deviceCode;
+  const user = session?.user;
+
+  useEffect(
+    () => user && startSessionListeners(runtime, user, deviceCode),
+    [runtime, user, deviceCode],
+  );
+
+  // A backup restores the session to another phone, but not the credential of its device.
+  return useMemo(
+    () =>
+      session?.role === 'member' && session.device?.deviceCode !== deviceCode
+        ? { ...session, device: null }
+        : session,
+    [session, deviceCode],
+  );
+}

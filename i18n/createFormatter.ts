@@ -1,0 +1,67 @@
+import { addDays, getCalendarDate } from '@varco/domain/common/calendar';
+import type { CalendarDate, EpochMs } from '@varco/domain/common/fields';
+import type { TFunction } from 'i18next';
+import { DateTime } from 'luxon';
+
+const DATE_STYLES = {
+  /** 9 Jan 2027 */
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** 9 Jan */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** Sat 9 Jan */
+  weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Saturday 9 January */
+  full: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** January 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const TIME_STYLE: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
+
+export interface Formatter {
+  formatNumber: (value: number, options?: Intl.NumberFormatOptions) => string;
+  formatTime: (instant: EpochMs) => string;
+  formatDate: (value: CalendarDate | EpochMs, style?: keyof typeof DATE_STYLES) => string;
+  /** "Today", "Yesterday", "Tomorrow", "Sat 9 Jan", or "9 Jan 2026" in another year. */
+  formatRelativeDate: (value: CalendarDate | EpochMs) => string;
+  /** "Yesterday, 18:12" */
+  formatRelativeDateTime: (instant: EpochMs) => string;
+}
+
+interface FormatterOptions {
+  t: TFunction;
+  locale: string;
+  timezone: string;
+  today: CalendarDate;
+}
+
+export function createFormatter({ t, locale, timezone, today }: FormatterOptions): Formatter {
+  function toCalendarDate(value: CalendarDate | EpochMs): CalendarDate {
+    return typeof value === 'number' ? getCalendarDate(value, timezone) : value;
+  }
+
+  const formatter: Formatter = {
+    formatNumber: (value, options) => value.toLocaleString(locale, options),
+
+    formatTime: (instant) =>
+      DateTime.fromMillis(instant, { zone: timezone, locale }).toLocaleString(TIME_STYLE),
+
+    formatDate: (value, style = 'dayMonthYear') =>
+      DateTime.fromISO(toCalendarDate(value), { zone: 'utc', locale }).toLocaleString(
+        DATE_STYLES[style],
+      ),
+
+    formatRelativeDate: (value) => {
+      const date = toCalendarDate(value);
+      if (date === today) return t('common.today');
+      if (date === addDays(today, -1)) return t('common.yesterday');
+      if (date === addDays(today, 1)) return t('common.tomorrow');
+      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+      return formatter.formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+    },
+
+    formatRelativeDateTime: (instant) =>
+      `${formatter.formatRelativeDate(instant)}, ${formatter.formatTime(instant)}`,
+  };
+  return formatter;
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+/** The shape of a stored value. A change to `schema` that old values fail needs a new `version` and a migration. */
+export interface StorageFormat<Value> {
+  version: number;
+  schema: z.ZodType<Value>;
+}
+
+/** Returns a storage key that only `userId` uses. It is valid for secure storage too. */
+export function getUserKey(userId: string, name: string): string {
+  return `varco.user.${userId}.${name}`;
+}
+
+export function serializeVersioned<Value>(format: StorageFormat<Value>, value: Value): string {
+  return JSON.stringify({ version: format.version, value });
+}
+
+const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
+
+/** Returns null when `text` is absent, corrupt or of another version. */
+export function parseVersioned<Value>(
+  format: StorageFormat<Value>,
+  text: string | null,
+): Value | null {
+  if (text === null) return null;
+  try {
+    const { version, value } = envelopeSchema.parse(JSON.parse(text));
+    return version === format.version ? format.schema.parse(value) : null;
+  } catch {
+    return null;
+  }
+}

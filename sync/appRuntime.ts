@@ -1,0 +1,37 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createSessionStore, type SessionStore } from '@/store/sessionStore';
+
+import type { AppServices } from './AppServices';
+import { createMemberRuntime, type MemberRuntime } from './memberRuntime';
+
+/** The state of one running app. Nothing is module-level, so a test can run several. */
+export interface AppRuntime {
+  services: AppServices;
+  sessionStore: SessionStore;
+  queryClient: QueryClient;
+  memberRuntimesByUserId: Map<string, MemberRuntime>;
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  return {
+    services,
+    sessionStore: createSessionStore(services.keyValueStorage),
+    queryClient: new QueryClient({
+      // A request fails visibly when offline; the default mode would pause it without a message.
+      defaultOptions: {
+        queries: { networkMode: 'always', retry: false },
+        mutations: { networkMode: 'always', gcTime: 0 },
+      },
+    }),
+    memberRuntimesByUserId: new Map(),
+  };
+}
+
+/** Returns the stores and sync of `userId`, creating them on the first call. */
+export function getMemberRuntime(runtime: AppRuntime, userId: string): MemberRuntime {
+  const memberRuntime =
+    runtime.memberRuntimesByUserId.get(userId) ?? createMemberRuntime(runtime.services, userId);
+  runtime.memberRuntimesByUserId.set(userId, memberRuntime);
+  return memberRuntime;
+}

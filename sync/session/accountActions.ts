@@ -1,0 +1,88 @@
+import type { MemberSession } from '@varco/domain/accounts/session';
+import type { CallableInput } from '@varco/domain/callables';
+
+import {
+  createAccount,
+  refreshClaims,
+  signInAccount,
+  signOutAccount,
+  type PasswordLogin,
+} from '@/api/auth';
+import { BackendError } from '@/api/BackendError';
+import { callFunction } from '@/api/callFunction';
+import { fetchSessionDocument } from '@/api/sessionDocuments';
+import { updateSession } from '@/store/sessionStore';
+
+import type { AppRuntime } from '../appRuntime';
+import { ensureDevice, registerNewDevice } from './deviceRegistration';
+import { clearSession } from './localSession';
+import type { SessionController } from './sessionController';
+
+export interface AccountActions {
+  signIn: (login: PasswordLogin) => Promise<void>;
+  /** The first step of a registration: creates the Auth account and signs it in. */
+  createAccount: (login: PasswordLogin) => Promise<void>;
+  /** The second step of a registration: creates the member of the signed-in account. */
+  completeRegistration: (input: CallableInput<'registerMember'>) => Promise<void>;
+  /** Reads the member and this phone's device from the server. */
+  refreshSession: () => Promise<void>;
+  /** Gives this phone a device that is not disabled. May need a recent sign-in. */
+  registerDevice: () => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+export function createAccountActions(
+  runtime: AppRuntime,
+  { reconcileSession }: SessionController,
+): AccountActions {
+  const { sessionStore } = runtime;
+  const { firebase } = runtime.services;
+
+  function requireMemberSession(): MemberSession {
+    const { session } = sessionStore.getState();
+    if (session?.role === 'member') return session;
+    throw new BackendError('unauthenticated', `role=${session?.role}: expected a member session`);
+  }
+
+  return {
+    async signIn(login) {
+      await signInAccount(firebase, login);
+      await reconcileSession();
+    },
+
+    async createAccount(login) {
+      sessionStore.setState({ unregisteredAccount: await createAccount(firebase, login) });
+    },
+
+    async completeRegistration(input) {
+      await callFunction(firebase, 'registerMember', input);
+      await refreshClaims(firebase);
+      await reconcileSession();
+    },
+
+    async refreshSession() {
+      const session = requireMemberSession();
+      const [member, device] = await Promise.all([
+        fetchSessionDocument(firebase, 'members', session.member.id),
+        session.device && fetchSessionDocument(firebase, 'devices', session.device.id),
+      ]);
+      if (device) updateSession(sessionStore, session.user.id, { device });
+      if (member) updateSession(sessionStore, session.user.id, { member });
+    },
+
+    async registerDevice() {
+      const userId = requireMemberSession().user.id;
+      const currentDevice = await ensureDevice(runtime, userId);
+      const device =
+        currentDevice?.state === 'disabled'
+          ? await registerNewDevice(runtime, userId)
+          : currentDevice;
+      updateSession(sessionStore, userId, { device });
+    },
+
+    async signOut() {
+      // Auth defers a sign-out while it initialises, which can await the network. The session does not wait.
+      await Promise.all([signOutAccount(firebase), clearSession(runtime)]);
+    },
+  };
+}

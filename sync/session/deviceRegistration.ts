@@ -1,0 +1,52 @@
+import type { Device } from '@varco/domain/access/device';
+import {
+  createDeviceCredential,
+  hashSecret,
+  SECRET_BYTE_COUNT,
+  type DeviceCredential,
+} from '@varco/domain/access/deviceCredential';
+
+import { callFunction } from '@/api/callFunction';
+import { fetchSessionDocument } from '@/api/sessionDocuments';
+import { generateRandomBytes, generateUuid } from '@/services/random';
+import { readCredential, writeCredential } from '@/store/credentialStorage';
+
+import type { AppRuntime } from '../appRuntime';
+
+async function uploadCredential(
+  { services }: AppRuntime,
+  credential: DeviceCredential,
+): Promise<Device | null> {
+  await callFunction(services.firebase, 'registerDevice', {
+    deviceCode: credential.deviceCode,
+    secretHash: hashSecret(credential.secret),
+    platform: services.deviceInfo.platform,
+    modelName: services.deviceInfo.modelName,
+  });
+  return fetchSessionDocument(services.firebase, 'devices', credential.deviceCode);
+}
+
+/** Replaces this phone's credential. It is stored before it is sent, so a failed call can be repeated. */
+export async function registerNewDevice(
+  runtime: AppRuntime,
+  userId: string,
+): Promise<Device | null> {
+  const credential = createDeviceCredential(generateUuid(), generateRandomBytes(SECRET_BYTE_COUNT));
+  await writeCredential(runtime.services.secureStorage, userId, credential);
+  runtime.sessionStore.setState({ credential });
+  return uploadCredential(runtime, credential);
+}
+
+/**
+ * Returns this phone's device in any state, registering it if the server does not have it. A
+ * secure-storage failure rejects, because only an absent credential means a new phone.
+ */
+export async function ensureDevice(runtime: AppRuntime, userId: string): Promise<Device | null> {
+  const { secureStorage, firebase } = runtime.services;
+  const credential = await readCredential(secureStorage, userId);
+  if (!credential) return registerNewDevice(runtime, userId);
+
+  runtime.sessionStore.setState({ credential });
+  const device = await fetchSessionDocument(firebase, 'devices', credential.deviceCode);
+  return device ?? uploadCredential(runtime, credential);
+}
