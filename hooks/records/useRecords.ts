@@ -1,0 +1,43 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { listEntries, type RecordEntry } from '@/store/records/collectionState';
+import type { RecordCollection } from '@/store/records/recordCollection';
+import type { RecordsByType, RecordType } from '@/store/records/recordStore';
+
+import { useMemberRuntime } from '../useMemberRuntime';
+
+export interface RecordsResult<Data> {
+  /** The records on this phone, in no particular order. */
+  entries: RecordEntry<Data>[];
+  /** False while the history is being read from storage, or until its first download completes. */
+  hasFullHistory: boolean;
+  /** True while `hasFullHistory` is false and nothing has failed. */
+  isLoading: boolean;
+  /** Why the latest load or download failed, or null. */
+  error: unknown;
+  refreshRecords: () => Promise<void>;
+}
+
+/** Loads the member's records of `type` after the first render, and keeps them current. */
+export function useRecords<Type extends RecordType>(
+  type: Type,
+): RecordsResult<RecordsByType[Type]> {
+  const { recordStore, syncEngines } = useMemberRuntime();
+  const collection: RecordCollection<RecordsByType[Type]> = recordStore.collections[type];
+  const { state: syncState, refreshRecords } = syncEngines[type];
+  const { syncedRecords, pendingEntries, downloadProgress } = useStore(collection.state);
+  const error = useStore(syncState, (state) => state.refreshError);
+
+  useEffect(() => {
+    void refreshRecords();
+  }, [refreshRecords]);
+
+  const entries = useMemo(
+    () => listEntries({ syncedRecords, pendingEntries }),
+    [syncedRecords, pendingEntries],
+  );
+  const hasFullHistory = downloadProgress?.hasFullHistory ?? false;
+  const isLoading = !hasFullHistory && error === null;
+  return { entries, hasFullHistory, isLoading, error, refreshRecords };
+}

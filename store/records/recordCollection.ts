@@ -1,0 +1,129 @@
+import type { RecordPage } from '@varco/domain/common/syncCursor';
+import type { RefusalReason } from '@varco/domain/refusalReason';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  mergeRecords,
+  omitStaleRecords,
+  type CollectionState,
+  type PendingEntry,
+  type SyncableRecord,
+} from './collectionState';
+import { createCollectionStorage, type CollectionSettings } from './collectionStorage';
+import { createSerialQueue } from './serialQueue';
+
+/** One user's records of one type. Every change reaches storage before it reaches `state`. */
+export interface RecordCollection<Data> {
+  state: StoreApi<CollectionState<Data>>;
+  /** Reads the upload queue from storage, once, without reading the history. */
+  loadPendingEntries: () => Promise<void>;
+  /** Reads the upload queue and the history from storage, once. */
+  loadRecords: () => Promise<void>;
+  /** Resolves once `record` is stored as pending. */
+  saveRecord: (record: Data) => Promise<void>;
+  /** Calls `listener` after every save. Returns the function that removes it. */
+  addSaveListener: (listener: () => void) => () => void;
+  /** Stores `serverRecord` and dequeues `entry`, unless the record was saved again meanwhile. */
+  confirmUpload: (entry: PendingEntry<Data>, serverRecord: Data) => Promise<void>;
+  /** Marks `entry` as refused, unless the record was saved again meanwhile. */
+  markRefused: (entry: PendingEntry<Data>, refusalReason: RefusalReason) => Promise<void>;
+  storePage: (page: RecordPage<Data>) => Promise<void>;
+  /** Removes the synced records and the cursor, and keeps the upload queue. */
+  clearSyncedData: () => Promise<void>;
+}
+
+export function createRecordCollection<Data extends SyncableRecord>(
+  settings: CollectionSettings<Data>,
+): RecordCollection<Data> {
+  const storage = createCollectionStorage(settings);
+  const enqueueOperation = createSerialQueue();
+  // Reading the history has its own queue, so that a save does not wait for it.
+  const enqueueHistoryOperation = createSerialQueue();
+  const state = createStore<CollectionState<Data>>(() => ({
+    syncedRecords: new Map(),
+    pendingEntries: new Map(),
+    downloadProgress: null,
+    isLoaded: false,
+  }));
+  const saveListeners = new Set<() => void>();
+  let hasLoadedPendingEntries = false;
+
+  function isCurrentEntry(entry: PendingEntry<Data>): boolean {
+    return state.getState().pendingEntries.get(entry.record.id) === entry;
+  }
+
+  async function loadPendingEntries(): Promise<void> {
+    if (hasLoadedPendingEntries) return;
+    const entries = await storage.readPendingEntries();
+    state.setState({ pendingEntries: new Map(entries.map((entry) => [entry.record.id, entry])) });
+    hasLoadedPendingEntries = true;
+  }
+
+  async function loadRecords(): Promise<void> {
+    if (state.getState().isLoaded) return;
+    await enqueueOperation(loadPendingEntries);
+    const { records, downloadProgress } = await storage.readSyncedData();
+    const syncedRecords = mergeRecords(state.getState().syncedRecords, records);
+    state.setState({ syncedRecords, downloadProgress, isLoaded: true });
+  }
+
+  async function storePendingEntry(entry: PendingEntry<Data>): Promise<void> {
+    await storage.writePendingEntry(entry);
+    const pendingEntries = new Map(state.getState().pendingEntries).set(entry.record.id, entry);
+    state.setState({ pendingEntries });
+  }
+
+  async function saveRecord(record: Data): Promise<void> {
+    // A record that the schema rejects would be unreadable after a restart, so its save fails now.
+    await storePendingEntry({ record: settings.format.schema.parse(record), refusalReason: null });
+    saveListeners.forEach((listener) => listener());
+  }
+
+  function addSaveListener(listener: () => void): () => void {
+    saveListeners.add(listener);
+    return () => saveListeners.delete(listener);
+  }
+
+  async function storeSyncedRecords(records: Data[]): Promise<void> {
+    await storage.writeSyncedRecords(omitStaleRecords(state.getState().syncedRecords, records));
+    state.setState({ syncedRecords: mergeRecords(state.getState().syncedRecords, records) });
+  }
+
+  async function confirmUpload(entry: PendingEntry<Data>, serverRecord: Data): Promise<void> {
+    await storeSyncedRecords([serverRecord]);
+    if (!isCurrentEntry(entry)) return;
+    await storage.removePendingEntry(entry.record.id);
+    const pendingEntries = new Map(state.getState().pendingEntries);
+    pendingEntries.delete(entry.record.id);
+    state.setState({ pendingEntries });
+  }
+
+  async function markRefused(entry: PendingEntry<Data>, reason: RefusalReason): Promise<void> {
+    if (isCurrentEntry(entry)) await storePendingEntry({ ...entry, refusalReason: reason });
+  }
+
+  async function storePage({ records, cursor, hasMore }: RecordPage<Data>): Promise<void> {
+    await storeSyncedRecords(records);
+    const hadFullHistory = state.getState().downloadProgress?.hasFullHistory ?? false;
+    const downloadProgress = { cursor, hasFullHistory: hadFullHistory || !hasMore };
+    await storage.writeDownloadProgress(downloadProgress);
+    state.setState({ downloadProgress });
+  }
+
+  async function clearSyncedData(): Promise<void> {
+    await storage.clearSyncedData();
+    state.setState({ syncedRecords: new Map(), downloadProgress: null });
+  }
+
+  return {
+    state,
+    loadPendingEntries: () => enqueueOperation(loadPendingEntries),
+    loadRecords: () => enqueueHistoryOperation(loadRecords),
+    saveRecord: (record) => enqueueOperation(() => saveRecord(record)),
+    addSaveListener,
+    confirmUpload: (entry, record) => enqueueOperation(() => confirmUpload(entry, record)),
+    markRefused: (entry, reason) => enqueueOperation(() => markRefused(entry, reason)),
+    storePage: (page) => enqueueOperation(() => storePage(page)),
+    clearSyncedData: () => enqueueHistoryOperation(() => enqueueOperation(clearSyncedData)),
+  };
+}

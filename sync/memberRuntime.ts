@@ -1,0 +1,44 @@
+import { createRecordStore, type RecordStore, type RecordType } from '@/store/records/recordStore';
+
+import type { AppServices } from './AppServices';
+import { createPresenceRemote } from './records/presenceRemote';
+import { createSyncEngine, type SyncEngine } from './records/syncEngine';
+
+/** A signed-in member's own records and their sync. */
+export interface MemberRuntime {
+  recordStore: RecordStore;
+  syncEngines: Record<RecordType, SyncEngine>;
+  /** Returns the function that stops sync. */
+  startSync: () => () => void;
+  /** For sign-out: stops sync, then removes cursors and synced records. Keeps pending records. */
+  clearSyncedData: () => Promise<void>;
+}
+
+export function createMemberRuntime(services: AppServices, userId: string): MemberRuntime {
+  const { firebase, keyValueStorage, networkMonitor } = services;
+  const recordStore = createRecordStore(keyValueStorage, userId);
+  const syncEngines = {
+    presences: createSyncEngine({
+      collection: recordStore.collections.presences,
+      remote: createPresenceRemote(firebase, userId),
+      networkMonitor,
+    }),
+  };
+
+  function stopSync(): void {
+    Object.values(syncEngines).forEach((engine) => engine.stopSync());
+  }
+
+  function startSync(): () => void {
+    Object.values(syncEngines).forEach((engine) => engine.startSync());
+    return stopSync;
+  }
+
+  async function clearSyncedData(): Promise<void> {
+    stopSync();
+    const collections = Object.values(recordStore.collections);
+    await Promise.all(collections.map((collection) => collection.clearSyncedData()));
+  }
+
+  return { recordStore, syncEngines, startSync, clearSyncedData };
+}
