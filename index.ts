@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement, type ReactElement } from 'react';
+
+import { createAuthPersistence, createFirebaseClients } from '@/api/firebaseClients';
+import { readFirebaseSettings } from '@/api/firebaseSettings';
+import { App } from '@/App';
+import { getDeviceInfo } from '@/services/deviceInfo';
+import { createNetInfoNetworkMonitor } from '@/services/network/netInfoNetworkMonitor';
+import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
+import { createExpoSecureStorage } from '@/services/storage/expoSecureStorage';
+import type { AppServices } from '@/sync/AppServices';
+
+// `App` hides the splash screen once it has something to show.
+void preventAutoHideAsync();
+
+const services: AppServices = {
+  firebase: createFirebaseClients(readFirebaseSettings(), createAuthPersistence(AsyncStorage)),
+  deviceInfo: getDeviceInfo(),
+  keyValueStorage: AsyncStorage,
+  secureStorage: createExpoSecureStorage(),
+  networkMonitor: createNetInfoNetworkMonitor(),
+  readerTransport: createBleReaderTransport(AsyncStorage),
+};
+
+function ProductionApp(): ReactElement {
+  return createElement(App, { services });
+}
+
+registerRootComponent(ProductionApp);
