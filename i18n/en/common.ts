@@ -1,1 +1,29 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Try again',
+  save: 'Save',
+  seeAll: 'See all',
+  signOut: 'Sign out',
+  loading: 'Loading',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  clearSearch: 'Clear search',
+  discardDialog: {
+    title: 'Discard your changes?',
+    message: 'What you have entered will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  renderError: {
+    title: 'Something went wrong',
+    message: 'Varco could not show this screen. Everything you saved is safe.',
+  },
+};

@@ -1,3 +1,31 @@
 import type { common as source } from '../en/common';
 
-export const common: typeof source = {};
+export const common: typeof source = {
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  done: 'Fine',
+  retry: 'Riprova',
+  save: 'Salva',
+  seeAll: 'Vedi tutto',
+  signOut: 'Esci',
+  loading: 'Caricamento',
+  today: 'Oggi',
+  yesterday: 'Ieri',
+  tomorrow: 'Domani',
+  previousMonth: 'Mese precedente',
+  nextMonth: 'Mese successivo',
+  showPassword: 'Mostra password',
+  hidePassword: 'Nascondi password',
+  clearSearch: 'Cancella ricerca',
+  discardDialog: {
+    title: 'Scartare le modifiche?',
+    message: 'I dati che hai inserito andranno persi.',
+    confirm: 'Scarta',
+    cancel: 'Continua a modificare',
+  },
+  renderError: {
+    title: 'Qualcosa è andato storto',
+    message: 'Varco non riesce a mostrare questa schermata. I dati salvati sono al sicuro.',
+  },
+};

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'ref'
+> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+/** A `TextField` bound to a form. Move the focus to it with the form's `setFocus(name)`. */
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={fieldState.error?.message}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}

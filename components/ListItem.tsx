@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { controlSize, type PaletteColor, spacingScale } from '@/theme';
+
+import { AppText } from './AppText';
+import { FeedbackPressable } from './FeedbackPressable';
+import { Icon } from './Icon';
+
+interface ListItemProps {
+  title: string;
+  titleColor?: PaletteColor;
+  subtitle?: string;
+  /** Usually an `IconTile` or a `MemberPhoto`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  /** Pass false inside a card that has its own padding. */
+  isPadded?: boolean;
+  onPress?: () => void;
+  /** Replaces the text of a pressable row for screen readers. */
+  accessibilityLabel?: string;
+}
+
+export function ListItem({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron,
+  isPadded = true,
+  onPress,
+  accessibilityLabel,
+}: ListItemProps): ReactElement {
+  const rowStyle = [styles.row, isPadded && styles.padded];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <FeedbackPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={rowStyle}>
+      {content}
+    </FeedbackPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: controlSize.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+  },
+  padded: { paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.md },
+  text: { flex: 1 },
+});

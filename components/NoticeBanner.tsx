@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { cornerRadius, getToneBorder, getToneColor, spacingScale } from '@/theme';
+
+import { AppText } from './AppText';
+import { FEEDBACK_ICONS, type FeedbackTone } from './feedbackTone';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { TextLink, type TextLinkProps } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
+
+const FILL_OPACITY = 0.1;
+
+export interface NoticeBannerProps {
+  tone: FeedbackTone;
+  message: string;
+  icon?: IconName;
+  action?: TextLinkProps;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NoticeBanner({
+  tone,
+  message,
+  icon = FEEDBACK_ICONS[tone],
+  action,
+  onDismiss,
+  style,
+}: NoticeBannerProps): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(message);
+  const toneStyle = {
+    backgroundColor: getToneColor(tone, FILL_OPACITY),
+    borderColor: getToneBorder(tone),
+  };
+
+  return (
+    <View style={[styles.banner, toneStyle, onDismiss && styles.dismissible, style]}>
+      <Icon name={icon} color={tone} />
+      <AppText role="alert" variant="caption" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <TextLink color={tone} {...action} />}
+      {onDismiss && (
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onDismiss} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    paddingStart: spacingScale.lg,
+    paddingEnd: spacingScale.lg,
+    borderWidth: 1,
+    borderRadius: cornerRadius.button,
+  },
+  dismissible: { paddingEnd: spacingScale.xs },
+  message: { flex: 1, paddingVertical: spacingScale.md },
+});
