@@ -18,7 +18,7 @@ export interface ReaderAdvertisement {
 
 export interface ScanObserver {
   onAdvertisement: (advertisement: ReaderAdvertisement) => void;
-  /** Receives the initial status and every later change. */
+  /** Receives the initial status and every later change. A status may be repeated. */
   onStatusChange: (status: BluetoothStatus) => void;
 }
 
