@@ -10,6 +10,7 @@ export const refusalReasonSchema = z.enum([
   'emailInUse',
   'cardNumberInUse',
   'invalidStatusTransition',
+  'registrationCodeChanged',
   'memberNotActive',
   'deviceCodeInUse',
   'deviceLimitReached',

@@ -16,6 +16,8 @@ export const errors = {
   notFound: 'This item no longer exists.',
   permissionDenied: 'Your account isn’t allowed to do this.',
   recentSignInRequired: 'Enter your password to continue.',
+  registrationCodeChanged:
+    'This member has just signed in on another phone. Check the new code with them and try again.',
   tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
   unauthenticated: 'You’ve been signed out. Sign in again.',
   unknown: 'Something went wrong. Try again.',

@@ -17,6 +17,8 @@ export const errors: typeof source = {
   notFound: 'Questo elemento non esiste più.',
   permissionDenied: 'Il tuo account non può eseguire questa operazione.',
   recentSignInRequired: 'Inserisci la password per continuare.',
+  registrationCodeChanged:
+    'L’iscritto ha appena eseguito l’accesso da un altro telefono. Verifica il nuovo codice e riprova.',
   tooManyRequests: 'Troppi tentativi. Attendi qualche minuto e riprova.',
   unauthenticated: 'La sessione è terminata. Accedi di nuovo.',
   unknown: 'Qualcosa è andato storto. Riprova.',

@@ -19,7 +19,12 @@ export const accountCallables = {
     output: z.null(),
   },
   linkMember: {
-    input: z.strictObject({ memberId: documentIdSchema, cardNumber: cardNumberSchema }),
+    input: z.strictObject({
+      memberId: documentIdSchema,
+      cardNumber: cardNumberSchema,
+      /** The code that staff checked. If another phone has renewed it since, the link is refused. */
+      registrationCode: shortTextSchema.nullish(),
+    }),
     output: z.null(),
   },
   setMemberStatus: {

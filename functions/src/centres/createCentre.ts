@@ -1,0 +1,53 @@
+import {
+  DEFAULT_BOOKING_CANCEL_HOURS,
+  DEFAULT_BOOKING_OPEN_DAYS,
+} from '@varco/domain/accounts/centre';
+
+import { getCollection } from '../common/collections';
+import type { ServerContext } from '../common/context';
+import { ensureStaffAuthAccount, grantStaffRole } from '../staff/staffAccounts';
+
+interface CentreInput {
+  /** Defaults to a generated id. */
+  centreId?: string;
+  name: string;
+  timezone: string;
+  staffEmail: string;
+}
+
+interface CreatedCentre {
+  centreId: string;
+  staffUserId: string;
+}
+
+/** Creates a centre and its first staff account, or neither. */
+export async function createCentre(
+  context: ServerContext,
+  input: CentreInput,
+): Promise<CreatedCentre> {
+  const { firestore, auth } = context;
+  const centres = getCollection(firestore, 'centres');
+  const centreId = input.centreId ?? centres.doc().id;
+  if ((await centres.doc(centreId).get()).exists) {
+    throw new Error(`centreId=${centreId}: the centre already exists`);
+  }
+
+  const staffFields = { centreId, email: input.staffEmail };
+  const staffUserId = await ensureStaffAuthAccount(context, staffFields);
+  try {
+    await grantStaffRole(context, staffUserId, staffFields);
+    // Written last, because members can register as soon as this document exists.
+    await centres.doc(centreId).create({
+      name: input.name,
+      timezone: input.timezone,
+      bookingCancelHours: DEFAULT_BOOKING_CANCEL_HOURS,
+      bookingOpenDays: DEFAULT_BOOKING_OPEN_DAYS,
+    });
+  } catch (error) {
+    // Frees the e-mail address for the next attempt.
+    await auth.deleteUser(staffUserId);
+    await getCollection(firestore, 'users').doc(staffUserId).delete();
+    throw error;
+  }
+  return { centreId, staffUserId };
+}

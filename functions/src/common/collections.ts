@@ -1,0 +1,99 @@
+import type { Device } from '@varco/domain/access/device';
+import type { Presence } from '@varco/domain/access/presence';
+import type { Reader } from '@varco/domain/access/reader';
+import type { Centre } from '@varco/domain/accounts/centre';
+import type { Member } from '@varco/domain/accounts/member';
+import type { MemberSearchFields } from '@varco/domain/accounts/memberSearch';
+import type { User } from '@varco/domain/accounts/user';
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
+
+import type { Caller } from './context';
+import { RefusalError } from './RefusalError';
+
+export type UserDocument = Omit<User, 'id'>;
+
+export interface MemberDocument extends Omit<Member, 'id' | 'createdAt'>, MemberSearchFields {
+  createdAt: Timestamp;
+}
+
+export interface DeviceDocument extends Omit<
+  Device,
+  'id' | 'createdAt' | 'activatedAt' | 'disabledAt'
+> {
+  createdAt: Timestamp;
+  activatedAt: Timestamp | null;
+  disabledAt: Timestamp | null;
+}
+
+interface PresenceDocument extends Omit<Presence, 'id' | 'at'> {
+  at: Timestamp;
+  /** The commit time, which the app's download cursor follows. */
+  syncedAt: Timestamp;
+}
+
+/** Keyed by device id. Never deleted, or a reader that polls for changes would miss the revocation. */
+interface CredentialDocument extends Pick<Device, 'memberId' | 'centreId' | 'deviceCode'> {
+  secretHash: string;
+  /** True while both the device and its member are active. */
+  isActive: boolean;
+  /** The commit time of the last write, which the access list cursor follows. */
+  changedAt: Timestamp;
+}
+
+/** Keyed by centre and normalized card number, which makes the number unique in its centre. */
+interface CardNumberDocument {
+  centreId: string;
+  memberId: string;
+}
+
+/** Keyed by reader id. Separate from the reader, so that a poll notifies no member's listener. */
+export interface ReaderTokenDocument {
+  centreId: string;
+  tokenHash: string;
+  /** The user id of the staff account that received the token. */
+  issuedBy: string;
+  issuedAt: Timestamp;
+  lastPolledAt: Timestamp | null;
+}
+
+interface DocumentsByCollection {
+  cardNumbers: CardNumberDocument;
+  centres: Omit<Centre, 'id'>;
+  credentials: CredentialDocument;
+  devices: DeviceDocument;
+  members: MemberDocument;
+  presences: PresenceDocument;
+  readers: Omit<Reader, 'id'>;
+  readerTokens: ReaderTokenDocument;
+  users: UserDocument;
+}
+
+/** Only the server writes these collections, so their documents are typed without being parsed. */
+export function getCollection<Name extends keyof DocumentsByCollection>(
+  firestore: Firestore,
+  name: Name,
+): CollectionReference<DocumentsByCollection[Name], DocumentsByCollection[Name]> {
+  type Document = DocumentsByCollection[Name];
+  return firestore.collection(name) as CollectionReference<Document, Document>;
+}
+
+/**
+ * Returns the data of a document in the caller's centre that, if the caller is a member, belongs to
+ * no other member. Any other document is refused like a missing one, so its existence stays hidden.
+ */
+export function getAccessibleData<Data extends { centreId: string; memberId?: string }>(
+  snapshot: DocumentSnapshot<Data>,
+  caller: Caller,
+): Data {
+  const data = snapshot.data();
+  const isOwnedByAnother = data?.memberId !== undefined && data.memberId !== caller.userId;
+  if (data?.centreId !== caller.centreId || (caller.role === 'member' && isOwnedByAnother)) {
+    throw new RefusalError('notFound', `path=${snapshot.ref.path}: no such document`);
+  }
+  return data;
+}

@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+import { RefusalError } from './RefusalError';
+
+function formatIssue(issue: z.core.$ZodIssue): string {
+  const field = issue.path.join('.') || 'input';
+  const validationCode: unknown = issue.code === 'custom' ? issue.params?.validationCode : null;
+  return `${field}: ${typeof validationCode === 'string' ? validationCode : issue.message}`;
+}
+
+/** Refuses with `invalidInput`. The message omits the values, because one may be a key. */
+export function parseInput<Input>(schema: z.ZodType<Input>, data: unknown): Input {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  throw new RefusalError('invalidInput', result.error.issues.map(formatIssue).join('; '));
+}

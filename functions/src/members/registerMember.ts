@@ -1,0 +1,74 @@
+import { findBirthDateViolation } from '@varco/domain/accounts/birthDate';
+import { buildSearchFields } from '@varco/domain/accounts/memberSearch';
+import type { CallableInput } from '@varco/domain/callables';
+import { getCalendarDate } from '@varco/domain/common/calendar';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { getCollection, type UserDocument } from '../common/collections';
+import type { CallableContext, SignedInCaller } from '../common/context';
+import { hasErrorCode } from '../common/hasErrorCode';
+import { RefusalError } from '../common/RefusalError';
+import { isStaffUserId } from '../staff/staffAccounts';
+import { generateRegistrationCode } from './registrationCode';
+
+type Context = CallableContext<SignedInCaller>;
+type Input = CallableInput<'registerMember'>;
+
+/** Asks Auth, because an ID token stays valid for an hour after its account is deleted. */
+async function fetchAccountEmail({ auth, caller }: Context): Promise<string> {
+  const account = await auth.getUser(caller.userId).catch((error: unknown) => {
+    if (hasErrorCode(error, 'auth/user-not-found')) return null;
+    throw error;
+  });
+  if (!account?.email || account.disabled) {
+    throw new RefusalError('unauthenticated', `userId=${caller.userId}: no enabled e-mail account`);
+  }
+  return account.email;
+}
+
+async function validateRegistration(
+  { firestore, now }: Context,
+  { birthDate, centreId }: Input,
+): Promise<void> {
+  const centre = (await getCollection(firestore, 'centres').doc(centreId).get()).data();
+  if (!centre) throw new RefusalError('notFound', `centreId=${centreId}: no such centre`);
+
+  const today = getCalendarDate(now, centre.timezone);
+  const violation = findBirthDateViolation(birthDate, today);
+  if (violation) throw new RefusalError('invalidInput', `birthDate: ${violation}, today=${today}`);
+}
+
+export async function handleRegisterMember(context: Context, input: Input): Promise<null> {
+  const { firestore, auth, caller, now } = context;
+  if (isStaffUserId(caller.userId)) {
+    throw new RefusalError('permissionDenied', `userId=${caller.userId}: is a staff account`);
+  }
+  const email = await fetchAccountEmail(context);
+  await validateRegistration(context, input);
+
+  const { role, centreId } = await firestore.runTransaction(async (transaction) => {
+    const userReference = getCollection(firestore, 'users').doc(caller.userId);
+    const storedUser = (await transaction.get(userReference)).data();
+    if (storedUser) return storedUser;
+
+    const user: UserDocument = { email, role: 'member', centreId: input.centreId };
+    transaction.create(userReference, user);
+    transaction.create(getCollection(firestore, 'members').doc(caller.userId), {
+      userId: caller.userId,
+      centreId: input.centreId,
+      name: input.name,
+      birthDate: input.birthDate,
+      photoUrl: null,
+      registrationCode: generateRegistrationCode(),
+      cardNumber: null,
+      status: 'pending',
+      createdAt: Timestamp.fromMillis(now),
+      ...buildSearchFields(input.name, null),
+    });
+    return user;
+  });
+
+  // Runs on a repeat too, which completes a registration that stopped after the transaction.
+  await auth.setCustomUserClaims(caller.userId, { role, centreId });
+  return null;
+}
