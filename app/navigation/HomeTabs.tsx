@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { BadgeScreen } from '@/app/screens/member/badge/BadgeScreen';
+
+import type { HomeTabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<HomeTabParams>();
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Badge" component={BadgeScreen} />
+    </Tabs.Navigator>
+  );
+}

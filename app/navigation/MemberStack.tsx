@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactElement } from 'react';
+
+import { PresenceHistoryScreen } from '@/app/screens/member/presences/PresenceHistoryScreen';
+import { useMemberRuntime } from '@/hooks/useMemberRuntime';
+
+import { HomeTabs } from './HomeTabs';
+import { STACK_SCREEN_OPTIONS } from './navigationTheme';
+import type { MemberStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<MemberStackParams>();
+
+export function MemberStack(): ReactElement {
+  const memberRuntime = useMemberRuntime();
+  useEffect(() => memberRuntime.startSync(), [memberRuntime]);
+
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="PresenceHistory" getComponent={() => PresenceHistoryScreen} />
+    </Stack.Navigator>
+  );
+}

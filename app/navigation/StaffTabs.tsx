@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { MemberSearchScreen } from '@/app/screens/staff/members/MemberSearchScreen';
+import { RegistrationsScreen } from '@/app/screens/staff/registrations/RegistrationsScreen';
+
+import type { StaffTabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<StaffTabParams>();
+
+export function StaffTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Registrations" component={RegistrationsScreen} />
+      <Tabs.Screen name="MemberSearch" getComponent={() => MemberSearchScreen} />
+    </Tabs.Navigator>
+  );
+}
