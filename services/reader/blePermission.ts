@@ -1,10 +1,10 @@
-import { PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { PermissionsAndroid, type Permission } from 'react-native';
 
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import { getPermissionGroup } from './permissionGroup';
 
 /** The permission belongs to the installation, so its key has no user id. */
 const STORAGE_KEY_PREFIX = 'bluetoothPermission';
-const ANDROID_12_API_LEVEL = 31;
 
 export interface BlePermission {
   /** Resolves null when `BleManager` may be constructed. Shows no prompt. */
@@ -13,9 +13,17 @@ export interface BlePermission {
 }
 
 export function createBlePermission(storage: KeyValueStorage): BlePermission {
-  return Platform.OS === 'android'
-    ? createAndroidPermission(storage, Platform.Version)
-    : createIosPermission(storage);
+  switch (getPermissionGroup()) {
+    case 'bluetooth':
+      return createIosPermission(storage);
+    case 'nearbyDevices':
+      return createAndroidPermission(storage, [
+        'android.permission.BLUETOOTH_SCAN',
+        'android.permission.BLUETOOTH_CONNECT',
+      ]);
+    case 'location':
+      return createAndroidPermission(storage, ['android.permission.ACCESS_FINE_LOCATION']);
+  }
 }
 
 /**
@@ -32,12 +40,11 @@ function createIosPermission(storage: KeyValueStorage): BlePermission {
 }
 
 /** `PermissionsAndroid.check` is false both before the prompt and after a denial, so denials are stored. */
-function createAndroidPermission(storage: KeyValueStorage, apiLevel: number): BlePermission {
+function createAndroidPermission(
+  storage: KeyValueStorage,
+  permissions: Permission[],
+): BlePermission {
   const deniedFlag = createStoredFlag(storage, 'denied');
-  const permissions: Permission[] =
-    apiLevel >= ANDROID_12_API_LEVEL
-      ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
-      : ['android.permission.ACCESS_FINE_LOCATION'];
 
   async function hasPermissions(): Promise<boolean> {
     const grants = await Promise.all(permissions.map((name) => PermissionsAndroid.check(name)));

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FeedbackPressable } from '@/components/FeedbackPressable';
+import { MemberPhoto } from '@/components/MemberPhoto';
+import { ScreenTitleBar } from '@/components/ScreenTitleBar';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useMemberSession } from '@/hooks/useMemberSession';
+import { controlSize } from '@/theme';
+
+export function BadgeTitleBar(): ReactElement {
+  const { t } = useTranslation();
+  const { member, centre } = useMemberSession();
+  const requestSignOut = useSignOut();
+  const [firstName] = member.name.split(' ');
+
+  return (
+    <ScreenTitleBar
+      overline={centre.name}
+      title={t('badge.greeting', { name: firstName })}
+      actions={
+        <FeedbackPressable aria-label={t('common.signOut')} onPress={requestSignOut}>
+          <MemberPhoto
+            name={member.name}
+            photoUrl={member.photoUrl}
+            size={controlSize.touchTarget}
+            tone="accent"
+          />
+        </FeedbackPressable>
+      }
+    />
+  );
+}
