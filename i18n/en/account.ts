@@ -36,9 +36,11 @@ export const account = {
     title: 'Register',
     message: 'Your centre uses these details to find your customer card.',
     submit: 'Create account',
-    resumeTitle: 'Almost there',
-    resumeMessage: 'Add the details that your centre needs to find your customer card.',
-    resumeSubmit: 'Finish registration',
+  },
+  resume: {
+    title: 'Almost there',
+    message: 'Add the details that your centre needs to find your customer card.',
+    submit: 'Finish registration',
   },
   accountCreated: 'Account created',
   pending: {
@@ -48,8 +50,8 @@ export const account = {
     deskStep: 'Tell the front desk your code',
     deskStepHint: 'This screen updates by itself',
     doorStep: 'Open the door with your phone',
-    offline: 'You’re offline. This screen will update when you reconnect.',
   },
+  offline: 'You’re offline. This screen will update when you reconnect.',
   rejected: {
     status: 'Not approved',
     title: 'Your registration wasn’t approved',
@@ -73,7 +75,6 @@ export const account = {
     submit: 'Continue',
   },
   signOut: {
-    action: 'Sign out',
     title: 'Sign out?',
     message: 'Nothing is lost. Sign in again with your e-mail and password to carry on.',
   },

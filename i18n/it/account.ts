@@ -38,9 +38,11 @@ export const account: typeof source = {
     title: 'Registrati',
     message: 'Il tuo centro usa questi dati per trovare la tua tessera.',
     submit: 'Crea account',
-    resumeTitle: 'Ci sei quasi',
-    resumeMessage: 'Aggiungi i dati che servono al centro per trovare la tua tessera.',
-    resumeSubmit: 'Completa la registrazione',
+  },
+  resume: {
+    title: 'Ci sei quasi',
+    message: 'Aggiungi i dati che servono al centro per trovare la tua tessera.',
+    submit: 'Completa la registrazione',
   },
   accountCreated: 'Account creato',
   pending: {
@@ -50,8 +52,8 @@ export const account: typeof source = {
     deskStep: 'Comunica il codice alla reception',
     deskStepHint: 'La schermata si aggiorna da sola',
     doorStep: 'Apri la porta con il telefono',
-    offline: 'Sei offline. La schermata si aggiornerà quando torna la connessione.',
   },
+  offline: 'Sei offline. La schermata si aggiornerà quando torna la connessione.',
   rejected: {
     status: 'Non approvata',
     title: 'La tua registrazione non è stata approvata',
@@ -75,7 +77,6 @@ export const account: typeof source = {
     submit: 'Continua',
   },
   signOut: {
-    action: 'Esci',
     title: 'Vuoi uscire?',
     message: 'Non perdi nulla. Per continuare, accedi di nuovo con e-mail e password.',
   },

@@ -1,0 +1,82 @@
+import { signInFormSchema } from '@varco/domain/accounts/signInForm';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/app/screens/shared/loginFieldProps';
+import { SubmitButton } from '@/app/screens/shared/SubmitButton';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { BrandLogo } from '@/components/BrandLogo';
+import { FormTextField } from '@/components/FormTextField';
+import { RadialGlow } from '@/components/RadialGlow';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { TextLink } from '@/components/TextLink';
+import { useFormSubmission } from '@/hooks/account/useFormSubmission';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { spacingScale } from '@/theme';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { signIn } = useAccountActions();
+  const form = useSchemaForm(signInFormSchema, { email: '', password: '' });
+  const submission = useFormSubmission(form, signIn);
+
+  return (
+    <ScrollScreen
+      backdrop={<RadialGlow centerX="15%" centerY="3%" radiusX="95%" radiusY="44%" />}
+      contentStyle={styles.content}
+    >
+      <BrandLogo />
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="display">
+          {t('account.signIn.title')}
+        </AppText>
+        <AppText color="textSecondary">{t('account.signIn.message')}</AppText>
+      </View>
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={form.control}
+        name="email"
+        label={t('account.fields.email')}
+        placeholder={t('account.fields.emailPlaceholder')}
+        textContentType="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label={t('account.fields.password')}
+        returnKeyType="go"
+        onSubmitEditing={submission.submitForm}
+      />
+      <TextLink
+        label={t('account.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+        style={styles.resetLink}
+      />
+      <SubmitButton label={t('account.signIn.submit')} submission={submission} />
+      <ActionButton
+        variant="secondary"
+        label={t('account.signIn.register')}
+        onPress={() => navigation.navigate('Register')}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    justifyContent: 'center',
+    paddingTop: spacingScale.xl,
+    paddingHorizontal: spacingScale.xl,
+  },
+  introduction: { gap: spacingScale.sm, marginTop: spacingScale.md, marginBottom: spacingScale.lg },
+  // The link's 44 pt touch target already provides the spacing.
+  resetLink: { alignSelf: 'flex-end', marginVertical: -spacingScale.sm },
+});

@@ -1,0 +1,18 @@
+import type { TextFieldProps } from '@/components/TextField';
+
+export const EMAIL_FIELD_PROPS = {
+  icon: 'email-outline',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;
+
+export const PASSWORD_FIELD_PROPS = {
+  icon: 'lock-outline',
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+  // A revealed password is ordinary text, which the keyboard would otherwise alter.
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;

@@ -1,0 +1,10 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Centre } from '@varco/domain/accounts/centre';
+
+import { fetchCentres } from '@/api/centres';
+import { useServices } from '@/hooks/useServices';
+
+export function useCentres(): UseQueryResult<Centre[]> {
+  const { firebase } = useServices();
+  return useQuery({ queryKey: ['centres'], queryFn: () => fetchCentres(firebase) });
+}

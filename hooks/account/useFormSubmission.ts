@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+export interface FormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** Why the last request failed, or null. */
+  errorMessage: string | null;
+}
+
+/** Validates `form` and passes its output to `sendRequest`. A failure leaves the input unchanged. */
+export function useFormSubmission<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  sendRequest: (values: Output) => Promise<void>,
+): FormSubmission {
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending, error } = useMutation({ mutationFn: sendRequest });
+
+  function submitValues(values: Output): void {
+    Keyboard.dismiss();
+    mutate(values);
+  }
+
+  function submitForm(): void {
+    // The return key stays enabled while the submit button is busy.
+    if (!isPending) void form.handleSubmit(submitValues)();
+  }
+
+  return { submitForm, isSubmitting: isPending, errorMessage: error && getErrorMessage(error) };
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmDialog } from '@/components/useConfirmDialog';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+/** Returns a function that asks for confirmation and then signs out. */
+export function useSignOut(): () => void {
+  const { t } = useTranslation();
+  const { signOut } = useAccountActions();
+  const requestConfirmation = useConfirmDialog();
+  const showErrorToast = useErrorToast();
+
+  async function signOutIfConfirmed(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.signOut.title'),
+      message: t('account.signOut.message'),
+      confirmLabel: t('common.signOut'),
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return () => void signOutIfConfirmed().catch(showErrorToast);
+}
