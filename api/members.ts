@@ -2,7 +2,6 @@ import { memberSchema, type Member, type MemberStatus } from '@varco/domain/acco
 import { matchesTerms, selectLookupPrefixes } from '@varco/domain/accounts/memberSearch';
 import {
   collection,
-  doc,
   getDocsFromServer,
   limit,
   orderBy,
@@ -17,7 +16,7 @@ import {
 import { awaitResponse } from './awaitResponse';
 import { parseDocuments } from './documents';
 import type { FirebaseClients } from './firebaseClients';
-import { observeDocument, observeDocuments, type Observable } from './observables';
+import { observeDocuments, type Observable } from './observables';
 
 export const MEMBER_PAGE_SIZE = 25;
 
@@ -84,11 +83,4 @@ export function observePendingMembers(
     orderBy('createdAt', 'desc'),
   );
   return observeDocuments(pendingMembersQuery, memberSchema);
-}
-
-export function observeMember(
-  { firestore }: FirebaseClients,
-  memberId: string,
-): Observable<Member | null> {
-  return observeDocument(doc(firestore, 'members', memberId), memberSchema);
 }

@@ -2,7 +2,6 @@ export const members = {
   born: 'Born {{date}}',
   card: 'Card {{cardNumber}}',
   cardAndBorn: 'Card {{cardNumber}} · born {{date}}',
-  clearSearch: 'Clear search',
   registrationCode: 'Code {{code}}',
   status: {
     pending: 'Pending',
@@ -32,6 +31,7 @@ export const members = {
   search: {
     title: 'Members',
     searchLabel: 'Name or card number',
+    filterLabel: 'Status',
     filter: {
       all: 'All',
       active: 'Active',
@@ -74,6 +74,7 @@ export const members = {
     activateConfirm: 'Activate',
     activated: 'Phone activated',
     disable: 'Disable device',
+    disableLabel: 'Disable device: {{device}}',
     disableTitle: 'Disable {{device}}?',
     disableMessage:
       '{{name}} won’t be able to open the door with this phone. This can’t be undone.',

@@ -4,7 +4,6 @@ export const members: typeof source = {
   born: 'Nascita: {{date}}',
   card: 'Tessera {{cardNumber}}',
   cardAndBorn: 'Tessera {{cardNumber}} · nascita: {{date}}',
-  clearSearch: 'Cancella la ricerca',
   registrationCode: 'Codice {{code}}',
   status: {
     pending: 'In attesa',
@@ -34,6 +33,7 @@ export const members: typeof source = {
   search: {
     title: 'Iscritti',
     searchLabel: 'Nome o numero di tessera',
+    filterLabel: 'Stato',
     filter: {
       all: 'Tutti',
       active: 'Attivi',
@@ -76,6 +76,7 @@ export const members: typeof source = {
     activateConfirm: 'Attiva',
     activated: 'Telefono attivato',
     disable: 'Disattiva dispositivo',
+    disableLabel: 'Disattiva dispositivo: {{device}}',
     disableTitle: 'Disattivare {{device}}?',
     disableMessage:
       '{{name}} non potrà aprire la porta con questo telefono. L’operazione è definitiva.',

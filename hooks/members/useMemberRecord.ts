@@ -1,0 +1,48 @@
+import type { Device } from '@varco/domain/access/device';
+import { sortDevicesByState } from '@varco/domain/access/deviceOrder';
+import type { Presence } from '@varco/domain/access/presence';
+import type { Member } from '@varco/domain/accounts/member';
+
+import { observeMemberDevices } from '@/api/devices';
+import { observeRecentPresences } from '@/api/presences';
+import { observeSessionDocument } from '@/api/sessionDocuments';
+
+import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
+
+/** Each part is undefined until it has loaded. `member` is null when the document is missing. */
+interface MemberRecord extends Omit<LiveQuery<unknown>, 'data'> {
+  member: Member | null | undefined;
+  devices: Device[] | undefined;
+  presences: Presence[] | undefined;
+}
+
+export function useMemberRecord(memberId: string): MemberRecord {
+  const { firebase } = useServices();
+  const centreId = useSession().centre.id;
+  const member = useLiveQuery(
+    ['member', memberId],
+    observeSessionDocument(firebase, 'members', memberId),
+  );
+  const devices = useLiveQuery(
+    ['memberDevices', centreId, memberId],
+    observeMemberDevices(firebase, centreId, memberId),
+  );
+  const presences = useLiveQuery(
+    ['recentPresences', centreId, memberId],
+    observeRecentPresences(firebase, centreId, memberId),
+  );
+
+  const queries = [member, devices, presences];
+  const failedQueries = queries.filter((query) => query.error !== null);
+
+  return {
+    member: member.data,
+    devices: devices.data && sortDevicesByState(devices.data),
+    presences: presences.data,
+    isLoading: queries.some((query) => query.isLoading),
+    error: failedQueries[0]?.error ?? null,
+    retryQuery: () => failedQueries.forEach((query) => query.retryQuery()),
+  };
+}
