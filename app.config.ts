@@ -4,9 +4,20 @@ const APPLICATION_ID = 'app.varco.mobile';
 const BACKGROUND_COLOR = '#0e1117';
 const ACCENT_COLOR = '#f97316';
 
-const BLUETOOTH_PERMISSION_TEXT = {
-  en: 'Varco uses Bluetooth to find the entry readers at your centre and open the door.',
-  it: 'Varco usa il Bluetooth per trovare i lettori del tuo centro e aprire la porta.',
+const ENGLISH_PERMISSION_TEXTS = {
+  NSBluetoothAlwaysUsageDescription:
+    'Varco uses Bluetooth to find the entry readers at your centre and open the door.',
+  NSCameraUsageDescription: 'Varco uses the camera when you take your profile photo.',
+  NSMicrophoneUsageDescription: 'Varco uses the microphone when you give a voice command.',
+  NSPhotoLibraryUsageDescription: 'Varco uses the photo you choose as your profile photo.',
+};
+
+const ITALIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
+  NSBluetoothAlwaysUsageDescription:
+    'Varco usa il Bluetooth per trovare i lettori del tuo centro e aprire la porta.',
+  NSCameraUsageDescription: 'Varco usa la fotocamera quando scatti la foto del profilo.',
+  NSMicrophoneUsageDescription: 'Varco usa il microfono quando dai un comando vocale.',
+  NSPhotoLibraryUsageDescription: 'Varco usa la foto che scegli come foto del profilo.',
 };
 
 const config: ExpoConfig = {
@@ -20,17 +31,14 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { ...ENGLISH_PERMISSION_TEXTS } },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
     // AsyncStorage holds the Auth refresh token, which a backup would copy to another phone.
     allowBackup: false,
   },
-  locales: {
-    en: { ios: { NSBluetoothAlwaysUsageDescription: BLUETOOTH_PERMISSION_TEXT.en } },
-    it: { ios: { NSBluetoothAlwaysUsageDescription: BLUETOOTH_PERMISSION_TEXT.it } },
-  },
+  locales: { en: { ios: ENGLISH_PERMISSION_TEXTS }, it: { ios: ITALIAN_PERMISSION_TEXTS } },
   plugins: [
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
@@ -41,7 +49,10 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-ble-plx',
-      { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_PERMISSION_TEXT.en },
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: ENGLISH_PERMISSION_TEXTS.NSBluetoothAlwaysUsageDescription,
+      },
     ],
   ],
 };
