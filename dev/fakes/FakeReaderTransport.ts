@@ -29,6 +29,10 @@ export class FakeReaderTransport implements ReaderTransport {
   sendFailure: TransportFailure | null = null;
   /** The largest random deviation of an advertisement from its reader's RSSI. */
   jitterDbm = 0;
+  /** How long `sendPacket` takes. */
+  latencyMs = 0;
+  /** Receives every change of status, including the result of `requestPermission`. */
+  onStatusChange?: (status: BluetoothStatus) => void;
 
   private readonly observers = new Set<ScanObserver>();
   private readonly readersByBleName = new Map<string, FakePeripheral>();
@@ -51,6 +55,7 @@ export class FakeReaderTransport implements ReaderTransport {
   setStatus(status: BluetoothStatus): void {
     if (status === this.status) return;
     this.status = status;
+    this.onStatusChange?.(status);
     this.observers.forEach((observer) => this.emitStatus(observer));
   }
 
@@ -75,6 +80,7 @@ export class FakeReaderTransport implements ReaderTransport {
 
   async sendPacket(bleName: string, packet: CredentialPacket): Promise<ReaderReply> {
     this.sentPackets.push({ bleName, packet });
+    if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
     const reader = this.readersByBleName.get(bleName);
     if (!reader || !this.rssiByBleName.has(bleName) || this.status !== 'ready') {
       const message = `bleName=${bleName}, status=${this.status}: reader is unreachable`;

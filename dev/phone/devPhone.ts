@@ -1,0 +1,93 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import type { StoreApi } from 'zustand';
+
+import { signInAccount } from '@/api/auth';
+import {
+  createAuthPersistence,
+  createFirebaseClients,
+  type FirebaseClients,
+} from '@/api/firebaseClients';
+import { getDeviceInfo } from '@/services/deviceInfo';
+import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
+import type { AppServices } from '@/sync/AppServices';
+
+import { connectEmulators, EMULATOR_SETTINGS, type EmulatorHosts } from '../emulators';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { TEST_PASSWORD } from '../seed/testLogins';
+import type { SimulatedReader } from '../server/devServerSchemas';
+import { fetchEnvironment, setProxyMode } from './devServerClient';
+import { loadSettingsStore, type DevSettings } from './devSettings';
+import type { LaunchOptions } from './launchOptions';
+import { openPhoneStorage } from './phoneStorage';
+import { SimulatedBluetooth } from './SimulatedBluetooth';
+
+/** One simulated phone: the services that `App` receives, and the controls of the dev panel. */
+export interface DevPhone {
+  readers: SimulatedReader[];
+  settingsStore: StoreApi<DevSettings>;
+  createServices: (settings: Pick<DevSettings, 'language' | 'hasRealBluetooth'>) => AppServices;
+  updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
+  switchAccount: (email: string, password?: string) => Promise<void>;
+  refreshAccessLists: () => Promise<void>;
+}
+
+function createEmulatorClients(appName: string, hosts: EmulatorHosts): FirebaseClients {
+  const persistence =
+    Platform.OS === 'web' ? browserLocalPersistence : createAuthPersistence(AsyncStorage);
+  const firebase = createFirebaseClients({ ...EMULATOR_SETTINGS, appName }, persistence);
+  connectEmulators(firebase, hosts);
+  return firebase;
+}
+
+export async function createDevPhone({
+  phoneName,
+  hasSeededCredentials,
+}: LaunchOptions): Promise<DevPhone> {
+  const environment = await fetchEnvironment();
+  const credentials = hasSeededCredentials ? environment.credentials : [];
+  const { devStorage, ...storage } = await openPhoneStorage(phoneName, {
+    ...environment,
+    credentials,
+  });
+  const settingsStore = await loadSettingsStore(devStorage);
+  const networkMonitor = new FakeNetworkMonitor();
+  const bluetooth = new SimulatedBluetooth(environment.readers);
+  bluetooth.transport.onStatusChange = (bluetoothStatus) =>
+    settingsStore.setState({ bluetoothStatus });
+
+  /** Returns the addresses of the phone's proxy. */
+  async function applySettings(): Promise<EmulatorHosts> {
+    const settings = settingsStore.getState();
+    bluetooth.applySettings(settings);
+    // The proxy changes first, because the app sends requests as soon as it sees a connection.
+    const proxyHosts = await setProxyMode({ phoneName, mode: settings.networkMode });
+    networkMonitor.setConnected(settings.networkMode !== 'refuse');
+    return proxyHosts;
+  }
+
+  const firebase = createEmulatorClients(phoneName, await applySettings());
+  await bluetooth.refreshAccessLists();
+
+  return {
+    readers: environment.readers,
+    settingsStore,
+    createServices: ({ language, hasRealBluetooth }) => ({
+      ...storage,
+      firebase,
+      networkMonitor,
+      deviceInfo: { ...getDeviceInfo(), ...(language && { languageTags: [language] }) },
+      readerTransport: hasRealBluetooth
+        ? createBleReaderTransport(storage.keyValueStorage)
+        : bluetooth.transport,
+    }),
+    async updateSettings(changes) {
+      settingsStore.setState(changes);
+      await applySettings();
+    },
+    switchAccount: (email, password = TEST_PASSWORD) =>
+      signInAccount(firebase, { email, password }),
+    refreshAccessLists: () => bluetooth.refreshAccessLists(),
+  };
+}

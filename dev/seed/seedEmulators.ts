@@ -1,0 +1,25 @@
+import type { MemberFixture } from '../fixtures/memberFixture';
+import { seedAdditionalMembers } from './additionalMembers';
+import { seedCentres, type SeededCentres } from './centres';
+import { seedMembers } from './members';
+import { seedPresences } from './presences';
+import { seedReaders } from './readers';
+import { createVisitSchedule } from './visitSchedule';
+
+export interface Seed {
+  centres: SeededCentres;
+  members: MemberFixture[];
+}
+
+/** Fills empty emulators through the functions' own handlers. */
+export async function seedEmulators(now = Date.now()): Promise<Seed> {
+  const centres = await seedCentres();
+  const readers = await seedReaders(centres);
+  const seededMembers = await seedMembers(centres.aurora, now);
+  const visits = createVisitSchedule(centres.aurora.timezone, now);
+  const [additionalMembers] = await Promise.all([
+    seedAdditionalMembers(centres, now),
+    seedPresences(seededMembers, readers, visits),
+  ]);
+  return { centres, members: [...seededMembers.members, ...additionalMembers] };
+}

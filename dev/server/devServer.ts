@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
+
+import { getFunctionUrl, parseHost, type EmulatorHosts } from '../emulators';
+import type { Seed } from '../seed/seedEmulators';
+import { networkRequestSchema, type DevEnvironment } from './devServerSchemas';
+import { ProxyRegistry } from './ProxyRegistry';
+import { ReaderRegistry } from './ReaderRegistry';
+
+interface DevServerOptions {
+  seed: Seed;
+  host: string;
+  defaultPhoneHosts: EmulatorHosts;
+  /** The web origins that may read the responses. */
+  allowedOrigins: string[];
+}
+
+interface JsonResponse {
+  status: number;
+  body: unknown;
+}
+
+/** Readers have their own connection, and `getAccessList` sends no CORS headers to a browser. */
+async function forwardAccessListRequest(
+  request: IncomingMessage,
+  query: string,
+): Promise<JsonResponse> {
+  const response = await fetch(getFunctionUrl('getAccessList') + query, {
+    headers: { Authorization: request.headers.authorization ?? '' },
+  });
+  return { status: response.status, body: await response.json() };
+}
+
+/** Starts the HTTP server from which the dev entry gets its seed data, readers and network proxy. */
+export async function startDevServer({
+  seed,
+  host,
+  defaultPhoneHosts,
+  allowedOrigins,
+}: DevServerOptions): Promise<void> {
+  const seedId = randomUUID();
+  const readerRegistry = new ReaderRegistry();
+  const proxyRegistry = new ProxyRegistry(defaultPhoneHosts);
+
+  async function getEnvironment(): Promise<DevEnvironment> {
+    const readersByCentre = await Promise.all(
+      Object.values(seed.centres).map((centre) => readerRegistry.listReaders(centre)),
+    );
+    const credentials = seed.members.map(({ userId, credential }) => ({ userId, credential }));
+    return { seedId, readers: readersByCentre.flat(), credentials };
+  }
+
+  async function routeRequest(request: IncomingMessage): Promise<JsonResponse> {
+    if (request.method === 'OPTIONS') return { status: 200, body: null };
+    const { pathname, search } = new URL(request.url ?? '/', `http://${host}`);
+    const route = `${request.method} ${pathname}`;
+    switch (route) {
+      case 'GET /environment':
+        return { status: 200, body: await getEnvironment() };
+      case 'GET /accessList':
+        return forwardAccessListRequest(request, search);
+      case 'PUT /network': {
+        const networkRequest = networkRequestSchema.parse(await readJson(request));
+        return { status: 200, body: await proxyRegistry.setNetworkMode(networkRequest) };
+      }
+      default:
+        return { status: 404, body: { error: `${route}: no such route` } };
+    }
+  }
+
+  const server = createServer((request, response) => {
+    const headers = {
+      'Access-Control-Allow-Origin': allowedOrigins.filter(
+        (origin) => origin === request.headers.origin,
+      ),
+      'Access-Control-Allow-Methods': 'GET, PUT',
+      'Access-Control-Allow-Headers': 'Authorization',
+      'Cache-Control': 'no-store',
+      'Content-Type': 'application/json',
+    };
+    void routeRequest(request)
+      .catch((error: unknown) => ({ status: 500, body: { error: String(error) } }))
+      .then(({ status, body }) => response.writeHead(status, headers).end(JSON.stringify(body)));
+  });
+  const { hostname, port } = parseHost(host);
+  await once(server.listen(port, hostname), 'listening');
+}
