@@ -8,7 +8,7 @@ import type { RecordsByType, RecordType } from '@/store/records/recordStore';
 import { useMemberRuntime } from '../useMemberRuntime';
 
 export interface RecordsResult<Data> {
-  /** The records on this phone, in no particular order. */
+  /** The records on this phone, pending ones included. */
   entries: RecordEntry<Data>[];
   /** False while the history is being read from storage, or until its first download completes. */
   hasFullHistory: boolean;

@@ -89,6 +89,8 @@ export function createSyncEngine<Data>(settings: SyncEngineSettings<Data>): Sync
 
   async function refreshRecords(): Promise<void> {
     isHistoryRequested = true;
+    // A retry that the user asked for shows as loading. Automatic ones leave the error in place.
+    state.setState({ refreshError: null });
     await refreshTask?.requestRun();
   }
 
