@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/FieldFrame';
 import { LoadingPlaceholder } from '@/components/LoadingPlaceholder';
