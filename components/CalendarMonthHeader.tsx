@@ -27,14 +27,14 @@ export function CalendarMonthHeader({
   const { t } = useTranslation();
   const monday = month.startOf('week');
   const weekdayNames = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    monday.plus({ days: index }).toFormat('ccc'),
+    monday.plus({ days: index }).toLocaleString({ weekday: 'short' }),
   );
 
   return (
     <>
       <View style={styles.titleRow}>
         <AppText role="heading" variant="subheading" style={styles.title}>
-          {month.toFormat('LLLL yyyy')}
+          {month.toLocaleString({ month: 'long', year: 'numeric' })}
         </AppText>
         <IconButton
           icon="chevron-left"

@@ -65,7 +65,7 @@ export function MonthCalendar({
     const date = formatIsoDate(day);
     const isMarked = markedDates.includes(date);
     const labelParts = [
-      day.toFormat('cccc d MMMM yyyy'),
+      day.toLocaleString(DateTime.DATE_HUGE),
       date === today && t('common.today'),
       isMarked && markedLabel,
     ];

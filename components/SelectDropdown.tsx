@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SelectControlProps } from './SelectControlProps';
 
@@ -18,25 +18,27 @@ export function SelectDropdown<Value extends string>({
   }
 
   return (
-    <Picker<Value | ''>
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={selectedOption?.value ?? ''}
-      onValueChange={handleValueChange}
-      onFocus={() => onActiveChange(true)}
-      onBlur={() => onActiveChange(false)}
-      style={[StyleSheet.absoluteFill, styles.picker]}
-    >
-      {/* Without this item the first option is preselected, and choosing it emits no change. */}
-      <Picker.Item value="" label={placeholder} enabled={false} />
-      {options.map((option) => (
-        <Picker.Item key={option.value} value={option.value} label={option.label} />
-      ))}
-    </Picker>
+    <View style={StyleSheet.absoluteFill}>
+      <Picker<Value | ''>
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={selectedOption?.value ?? ''}
+        onValueChange={handleValueChange}
+        onFocus={() => onActiveChange(true)}
+        onBlur={() => onActiveChange(false)}
+        style={styles.picker}
+      >
+        {/* Without this item the first option is preselected, and choosing it emits no change. */}
+        <Picker.Item value="" label={placeholder} enabled={false} />
+        {options.map((option) => (
+          <Picker.Item key={option.value} value={option.value} label={option.label} />
+        ))}
+      </Picker>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // TalkBack skips a view whose opacity is exactly 0.
-  picker: { opacity: 0.01 },
+  picker: { flex: 1, opacity: 0.01 },
 });

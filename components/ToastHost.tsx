@@ -10,6 +10,9 @@ import { controlSize, spacingScale } from '@/theme';
 
 import type { ToastContent } from './showToast';
 import { ToastCard } from './ToastCard';
+import { useReducedMotion } from './useReducedMotion';
+
+const INSTANT_ANIMATION: ToastProps['animationConfig'] = { type: 'timing', duration: 0 };
 
 const TOAST_CONFIG: ToastConfig = {
   themed: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (
@@ -23,6 +26,7 @@ type ToastHostProps = Pick<ToastProps, 'position' | 'onShow' | 'onHide'>;
 
 export function ToastHost({ position = 'bottom', ...handlers }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Toast
@@ -31,6 +35,7 @@ export function ToastHost({ position = 'bottom', ...handlers }: ToastHostProps):
       position={position}
       topOffset={insets.top + spacingScale.md}
       bottomOffset={insets.bottom + controlSize.tabBar + spacingScale.md}
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
       {...handlers}
     />
   );

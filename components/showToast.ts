@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import type { FeedbackTone } from './feedbackTone';
@@ -29,6 +29,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'themed',
     props: content,
+    // The library keeps a bottom toast clear of the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : undefined,
     visibilityTime: Math.max(MIN_DURATION_MS, text.length * DURATION_PER_CHARACTER_MS),
   });
   AccessibilityInfo.announceForAccessibility(text);

@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderComponent } from '@/tests/support/renderComponent';
+
+import { TextField } from './TextField';
+
+it('masks a password by default', () => {
+  renderComponent(<TextField label="Password" secureTextEntry />);
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
+
+it('reveals a password on request', () => {
+  renderComponent(<TextField label="Password" secureTextEntry />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+it('announces its error to screen readers', () => {
+  renderComponent(<TextField label="Name" error="Enter your name" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name');
+});

@@ -1,0 +1,60 @@
+import { act, screen } from '@testing-library/react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+
+import { renderComponent } from '@/tests/support/renderComponent';
+
+import { showToast } from './showToast';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
+jest.useFakeTimers();
+
+function renderToast(content = {}) {
+  renderComponent(<View />);
+  act(() => showToast({ tone: 'success', title: 'Opened', ...content }));
+}
+
+it('announces the title and the message', () => {
+  renderToast({ message: 'Main entrance' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Opened. Main entrance',
+  );
+});
+
+it.each([
+  ['success', NotificationFeedbackType.Success],
+  ['danger', NotificationFeedbackType.Error],
+  ['warning', NotificationFeedbackType.Warning],
+])('plays the haptic of the %s tone', (tone, expectedType) => {
+  renderToast({ tone });
+
+  expect(notificationAsync).toHaveBeenLastCalledWith(expectedType);
+});
+
+it('hides a short toast after 4 s', () => {
+  renderToast();
+
+  act(() => jest.advanceTimersByTime(4000));
+
+  expect(screen.queryByText('Opened')).toBeNull();
+});
+
+it('shows a long message for more than 4 s', () => {
+  renderToast({ message: 'word '.repeat(20) });
+
+  act(() => jest.advanceTimersByTime(4000));
+
+  expect(screen.getByText('Opened')).toBeOnTheScreen();
+});
+
+it('moves to the top while the keyboard is visible', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  renderToast();
+
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ top: 0 });
+});
