@@ -17,7 +17,7 @@ export interface LiveQuery<Data> {
   retryQuery: () => void;
 }
 
-const OFFLINE_ERROR = new BackendError('networkUnavailable', 'isConnected is false');
+export const OFFLINE_ERROR = new BackendError('networkUnavailable', 'isConnected is false');
 
 /** Feeds `observable` into the query cache. `queryKey` must name every argument of `observable`. */
 export function useLiveQuery<Data>(

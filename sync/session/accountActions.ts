@@ -1,13 +1,7 @@
 import type { MemberSession } from '@varco/domain/accounts/session';
 import type { CallableInput } from '@varco/domain/callables';
 
-import {
-  createAccount,
-  refreshClaims,
-  signInAccount,
-  signOutAccount,
-  type PasswordLogin,
-} from '@/api/auth';
+import { createAccount, refreshClaims, signInAccount, type PasswordLogin } from '@/api/auth';
 import { BackendError } from '@/api/BackendError';
 import { callFunction } from '@/api/callFunction';
 import { fetchSessionDocument } from '@/api/sessionDocuments';
@@ -15,8 +9,8 @@ import { updateSession } from '@/store/sessionStore';
 
 import type { AppRuntime } from '../appRuntime';
 import { ensureDevice, registerNewDevice } from './deviceRegistration';
-import { clearSession } from './localSession';
 import type { SessionController } from './sessionController';
+import { signOut } from './signOut';
 
 export interface AccountActions {
   signIn: (login: PasswordLogin) => Promise<void>;
@@ -72,17 +66,15 @@ export function createAccountActions(
 
     async registerDevice() {
       const userId = requireMemberSession().user.id;
-      const currentDevice = await ensureDevice(runtime, userId);
-      const device =
-        currentDevice?.state === 'disabled'
-          ? await registerNewDevice(runtime, userId)
-          : currentDevice;
-      updateSession(sessionStore, userId, { device });
+      const change = await ensureDevice(runtime, userId);
+      const isDisabled = change.device?.state === 'disabled';
+      updateSession(
+        sessionStore,
+        userId,
+        isDisabled ? await registerNewDevice(runtime, userId) : change,
+      );
     },
 
-    async signOut() {
-      // Auth defers a sign-out while it initialises, which can await the network. The session does not wait.
-      await Promise.all([signOutAccount(firebase), clearSession(runtime)]);
-    },
+    signOut: () => signOut(runtime),
   };
 }

@@ -1,4 +1,3 @@
-import type { Device } from '@varco/domain/access/device';
 import {
   createDeviceCredential,
   hashSecret,
@@ -10,43 +9,50 @@ import { callFunction } from '@/api/callFunction';
 import { fetchSessionDocument } from '@/api/sessionDocuments';
 import { generateRandomBytes, generateUuid } from '@/services/random';
 import { readCredential, writeCredential } from '@/store/credentialStorage';
+import type { SessionChange } from '@/store/sessionStore';
 
 import type { AppRuntime } from '../appRuntime';
 
 async function uploadCredential(
   { services }: AppRuntime,
+  userId: string,
   credential: DeviceCredential,
-): Promise<Device | null> {
+): Promise<SessionChange> {
   await callFunction(services.firebase, 'registerDevice', {
     deviceCode: credential.deviceCode,
     secretHash: hashSecret(credential.secret),
     platform: services.deviceInfo.platform,
     modelName: services.deviceInfo.modelName,
   });
-  return fetchSessionDocument(services.firebase, 'devices', credential.deviceCode);
+  // Registering a device renews `member.registrationCode`.
+  const [device, member] = await Promise.all([
+    fetchSessionDocument(services.firebase, 'devices', credential.deviceCode),
+    fetchSessionDocument(services.firebase, 'members', userId),
+  ]);
+  return member ? { device, member } : { device };
 }
 
 /** Replaces this phone's credential. It is stored before it is sent, so a failed call can be repeated. */
 export async function registerNewDevice(
   runtime: AppRuntime,
   userId: string,
-): Promise<Device | null> {
+): Promise<SessionChange> {
   const credential = createDeviceCredential(generateUuid(), generateRandomBytes(SECRET_BYTE_COUNT));
   await writeCredential(runtime.services.secureStorage, userId, credential);
   runtime.sessionStore.setState({ credential });
-  return uploadCredential(runtime, credential);
+  return uploadCredential(runtime, userId, credential);
 }
 
 /**
  * Returns this phone's device in any state, registering it if the server does not have it. A
  * secure-storage failure rejects, because only an absent credential means a new phone.
  */
-export async function ensureDevice(runtime: AppRuntime, userId: string): Promise<Device | null> {
+export async function ensureDevice(runtime: AppRuntime, userId: string): Promise<SessionChange> {
   const { secureStorage, firebase } = runtime.services;
   const credential = await readCredential(secureStorage, userId);
   if (!credential) return registerNewDevice(runtime, userId);
 
   runtime.sessionStore.setState({ credential });
   const device = await fetchSessionDocument(firebase, 'devices', credential.deviceCode);
-  return device ?? uploadCredential(runtime, credential);
+  return device ? { device } : uploadCredential(runtime, userId, credential);
 }

@@ -34,12 +34,12 @@ async function fetchMemberSession(runtime: AppRuntime, user: User): Promise<Sess
     await refreshClaims(firebase);
   }
 
-  const [centreDocuments, device] = await Promise.all([
+  const [centreDocuments, deviceChange] = await Promise.all([
     fetchCentreDocuments(firebase, user.centreId),
     // A session without a device offers to register one, and shows the cause if that fails too.
     ensureDevice(runtime, user.id).catch(() => null),
   ]);
-  return { role: 'member', user, member, device, ...centreDocuments };
+  return { role: 'member', user, member, device: null, ...centreDocuments, ...deviceChange };
 }
 
 /** Builds the session of `userId` from the server. Resolves null when it has no user document. */

@@ -4,6 +4,7 @@ import { reconnectFirestore } from '@/api/firebaseClients';
 import type { AppRuntime } from '../appRuntime';
 import { fetchSession } from './fetchSession';
 import { clearSession, restoreSession } from './localSession';
+import { resumeSignOut } from './signOut';
 
 export interface SessionController {
   /** Makes the session follow the Auth account. Returns the function that stops it. */
@@ -29,7 +30,7 @@ async function matchSessionToAccount(runtime: AppRuntime): Promise<void> {
 /** Starts restoring the stored session at once, since the first screen waits for it. */
 export function createSessionController(runtime: AppRuntime): SessionController {
   const { firebase, networkMonitor } = runtime.services;
-  let previousOperation = restoreSession(runtime);
+  let previousOperation = restoreSession(runtime).then(() => resumeSignOut(runtime));
 
   // Calls run in sequence: two concurrent fetches on a new phone would register two devices.
   function reconcileSession(): Promise<void> {
