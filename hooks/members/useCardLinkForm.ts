@@ -1,6 +1,6 @@
 import { accountCallables } from '@varco/domain/accounts/accountCallables';
 import type { Member } from '@varco/domain/accounts/member';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -32,6 +32,9 @@ export function useCardLinkForm(member: Member, drafts: CardNumberDrafts): CardL
     cardNumber: drafts.get(member.id) ?? '',
   });
   const { isSubmitting } = formState;
+  // The server refuses this code once another phone has replaced the one that staff checked. After
+  // that refusal it is null, and the current code is sent.
+  const [initialCode, setInitialCode] = useState<string | null>(member.registrationCode);
 
   useEffect(() => {
     return () => {
@@ -40,15 +43,18 @@ export function useCardLinkForm(member: Member, drafts: CardNumberDrafts): CardL
   }, [drafts, member.id, getValues]);
 
   async function linkCard({ cardNumber }: CardLinkValues): Promise<void> {
+    const registrationCode = initialCode ?? member.registrationCode;
     try {
-      await linkMember.mutateAsync({ memberId: member.id, cardNumber });
+      await linkMember.mutateAsync({ memberId: member.id, cardNumber, registrationCode });
       showToast({
         tone: 'success',
         title: t('members.registrations.linked'),
         message: t('members.registrations.linkedMessage', { name: member.name }),
       });
     } catch (error) {
-      if (getFailureReason(error) === 'cardNumberInUse') {
+      const reason = getFailureReason(error);
+      if (reason === 'registrationCodeChanged') setInitialCode(null);
+      if (reason === 'cardNumberInUse') {
         setError('cardNumber', { message: t('errors.cardNumberInUse') }, { shouldFocus: true });
       } else {
         showErrorToast(error);

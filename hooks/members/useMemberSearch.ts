@@ -48,10 +48,10 @@ export function useMemberSearch(searchText: string, status: MemberStatus | null)
   });
 
   async function loadNextPage(): Promise<void> {
-    if (search.isFetchingNextPage) return;
+    if (!search.hasNextPage || search.isError) return;
     // A list reports its end only once, so wait for a running refetch instead of dropping the call.
-    const result = search.isFetching ? await search.refetch({ cancelRefetch: false }) : search;
-    if (result.hasNextPage && !result.isError) await search.fetchNextPage();
+    if (search.isRefetching) await search.refetch({ cancelRefetch: false });
+    await search.fetchNextPage({ cancelRefetch: false });
   }
 
   async function retryQuery(): Promise<void> {

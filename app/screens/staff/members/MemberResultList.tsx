@@ -31,9 +31,11 @@ export function MemberResultList({
 }: MemberResultListProps): ReactElement {
   const { t } = useTranslation();
   const { members, isLoading, hasNextPage, error } = search;
+  const hasStaleRows = isLoading && members.length > 0;
+  const isSpinnerVisible = hasStaleRows || (hasNextPage && error === null);
   const scrollProps = useScreenScrollProps({
     onRefresh: search.retryQuery,
-    contentStyle: isLoading && styles.loading,
+    contentStyle: hasStaleRows && styles.stale,
     hasFooter: false,
   });
 
@@ -62,7 +64,7 @@ export function MemberResultList({
         onEndReachedThreshold={0.5}
         ListEmptyComponent={<MemberSearchEmptyView search={search} onClearStatus={onClearStatus} />}
         ListFooterComponent={
-          hasNextPage && error === null ? (
+          isSpinnerVisible ? (
             <ActivityIndicator
               aria-label={t('common.loading')}
               color={palette.accent}
@@ -76,6 +78,6 @@ export function MemberResultList({
 }
 
 const styles = StyleSheet.create({
-  loading: { opacity: 0.6 },
+  stale: { opacity: 0.6 },
   spinner: { marginTop: spacingScale.xl },
 });
