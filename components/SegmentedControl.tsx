@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   indicator: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacingScale.sm,
+    paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadius.field - spacingScale.xs,
   },
   selected: { backgroundColor: getToneFill('accent') },

@@ -3,7 +3,7 @@ export interface SelectOption<Value extends string> {
   label: string;
 }
 
-/** Props of the invisible platform control that covers a `SelectField` and receives its taps. */
+/** Props of the platform-specific control inside a `SelectField`. */
 export interface SelectControlProps<Value extends string> {
   label: string;
   placeholder: string;

@@ -1,11 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
-import { spacingScale } from '@/theme';
-
-import { AppText } from './AppText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { Icon } from './Icon';
 import type { SelectControlProps, SelectOption } from './SelectControlProps';
 import { SelectDropdown } from './SelectDropdown';
 import { SelectWheel } from './SelectWheel';
@@ -38,14 +34,6 @@ export function SelectField<Value extends string>({
 
   return (
     <FieldFrame {...frameProps} isFocused={isActive}>
-      <AppText
-        aria-hidden
-        color={selectedOption ? 'textPrimary' : 'textMuted'}
-        style={styles.value}
-      >
-        {selectedOption?.label ?? placeholder}
-      </AppText>
-      <Icon name="chevron-down" size={22} color="textMuted" />
       {Platform.OS === 'ios' ? (
         <SelectWheel {...controlProps} isActive={isActive} />
       ) : (
@@ -54,7 +42,3 @@ export function SelectField<Value extends string>({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { flex: 1, paddingHorizontal: spacingScale.xxs, paddingVertical: spacingScale.md },
-});

@@ -3,11 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { fontFamily, palette, textStyles } from '@/theme';
+import { fontFamily, palette, spacingScale, textStyles } from '@/theme';
 
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
 import { FeedbackPressable } from './FeedbackPressable';
+import { Icon } from './Icon';
 import type { SelectControlProps } from './SelectControlProps';
 
 interface SelectWheelProps<Value extends string> extends SelectControlProps<Value> {
@@ -27,6 +28,7 @@ export function SelectWheel<Value extends string>({
   const { t } = useTranslation();
   const [draftValue, setDraftValue] = useState<Value>();
   const wheelValue = draftValue ?? options[0]?.value;
+  const valueText = selectedOption?.label ?? placeholder;
 
   function handleOpen(): void {
     Keyboard.dismiss();
@@ -43,10 +45,15 @@ export function SelectWheel<Value extends string>({
     <>
       <FeedbackPressable
         aria-label={label}
-        aria-valuetext={selectedOption?.label ?? placeholder}
+        aria-valuetext={valueText}
         onPress={handleOpen}
-        style={StyleSheet.absoluteFill}
-      />
+        style={styles.trigger}
+      >
+        <AppText color={selectedOption ? 'textPrimary' : 'textMuted'} style={styles.value}>
+          {valueText}
+        </AppText>
+        <Icon name="chevron-down" size={22} color="textMuted" />
+      </FeedbackPressable>
       <BottomSheet isVisible={isActive} title={label} onClose={() => onActiveChange(false)}>
         <Picker
           testID="select-wheel"
@@ -65,6 +72,8 @@ export function SelectWheel<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  trigger: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1, paddingHorizontal: spacingScale.xxs, paddingVertical: spacingScale.md },
   item: {
     color: palette.textPrimary,
     fontFamily: fontFamily.medium,

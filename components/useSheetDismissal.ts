@@ -6,6 +6,7 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 const DISMISS_DISTANCE_PT = 96;
 const DISMISS_VELOCITY_PT_PER_SECOND = 800;
+const DRAG_RESET_DURATION_MS = 300;
 
 interface SheetDismissal {
   dragGesture: PanGesture;
@@ -31,7 +32,11 @@ export function useSheetDismissal(onClose: () => void, isDirty: boolean): SheetD
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragOffset.setValue(Math.max(translationY, 0)))
     .onEnd(({ translationY, velocityY }) => {
-      Animated.timing(dragOffset, { toValue: 0, duration: 300, useNativeDriver: true }).start();
+      Animated.timing(dragOffset, {
+        toValue: 0,
+        duration: DRAG_RESET_DURATION_MS,
+        useNativeDriver: true,
+      }).start();
       if (translationY > DISMISS_DISTANCE_PT || velocityY > DISMISS_VELOCITY_PT_PER_SECOND) {
         requestClose();
       }

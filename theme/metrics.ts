@@ -11,6 +11,6 @@ export const cornerRadius = {
 } as const;
 
 /** Apply these as minimum heights, so that controls grow with the system font size. */
-export const controlSize = { touchTarget: 44, regular: 52, tabBar: 60 } as const;
+export const controlSize = { touchTarget: 44, regular: 52, tabBar: 54 } as const;
 
 export const floatingShadow = '0 12px 32px rgba(0, 0, 0, 0.55)';

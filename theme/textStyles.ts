@@ -8,10 +8,10 @@ export const fontFamily = {
 } as const;
 
 export const textStyles = {
-  display: { fontFamily: fontFamily.extraBold, fontSize: 34, lineHeight: 40, letterSpacing: -0.7 },
-  title: { fontFamily: fontFamily.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
-  headline: { fontFamily: fontFamily.extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
-  heading: { fontFamily: fontFamily.extraBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  display: { fontFamily: fontFamily.extraBold, fontSize: 34, lineHeight: 42, letterSpacing: -0.7 },
+  title: { fontFamily: fontFamily.extraBold, fontSize: 28, lineHeight: 37, letterSpacing: -0.5 },
+  headline: { fontFamily: fontFamily.extraBold, fontSize: 24, lineHeight: 32, letterSpacing: -0.4 },
+  heading: { fontFamily: fontFamily.extraBold, fontSize: 20, lineHeight: 27, letterSpacing: -0.2 },
   subheading: { fontFamily: fontFamily.extraBold, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: fontFamily.extraBold, fontSize: 15, lineHeight: 20 },
   bodyStrong: { fontFamily: fontFamily.bold, fontSize: 15, lineHeight: 21 },
