@@ -25,7 +25,7 @@ export function useBadge(): BadgeState {
     bluetoothStatus === 'ready' ? null : bluetoothStatus,
   );
   const detectedReaders = useDetectedReaders(scanner);
-  const { phase, requestEntry } = useEntryRequest(scanner, availability);
+  const entryControl = useEntryRequest(scanner, availability);
 
-  return { availability, blockingStatus, detectedReaders, phase, requestEntry };
+  return { availability, blockingStatus, detectedReaders, ...entryControl };
 }

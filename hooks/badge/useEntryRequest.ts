@@ -2,6 +2,7 @@ import type { BadgeAvailability } from '@varco/domain/access/badgeAvailability';
 import type { DeviceCredential } from '@varco/domain/access/deviceCredential';
 import type { PresenceMethod } from '@varco/domain/access/presence';
 import type { ReaderCriteria } from '@varco/domain/access/readerSelection';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
@@ -22,6 +23,8 @@ export interface EntryRequest extends ReaderCriteria {
 
 export interface EntryControl {
   phase: EntryPhase;
+  /** The request that `phase` describes, or null in phase `idle`. */
+  activeRequest: EntryRequest | null;
   /** Sends the credential, reports the outcome and saves the presence, for every input method. */
   requestEntry: (request: EntryRequest) => void;
 }
@@ -37,6 +40,7 @@ export function useEntryRequest(
   const deviceCredential = useDeviceCredential();
   const showOutcomeToast = useOutcomeToast();
   const { phase, runAttempt } = useEntryPhase();
+  const [lastRequest, setLastRequest] = useState<EntryRequest | null>(null);
 
   function savePresence(presence: PresenceRecord): void {
     recordStore.saveRecord('presences', presence).catch(() => {
@@ -49,6 +53,7 @@ export function useEntryRequest(
     credential: DeviceCredential,
     request: EntryRequest,
   ): Promise<boolean> {
+    setLastRequest(request);
     const { method, ...criteria } = request;
     const outcome = await sendCredential({ transport, scanner, credential, readers }, criteria);
     showOutcomeToast(outcome);
@@ -69,5 +74,5 @@ export function useEntryRequest(
     }
   }
 
-  return { phase, requestEntry };
+  return { phase, activeRequest: phase === 'idle' ? null : lastRequest, requestEntry };
 }

@@ -47,7 +47,7 @@ export const badge = {
     },
     poweredOff: {
       title: 'Turn on Bluetooth',
-      message: 'Your badge is ready as soon as Bluetooth is on.',
+      message: 'Varco needs it to reach the readers. Your badge is ready as soon as it’s on.',
     },
     locationDisabled: {
       title: 'Turn on location',

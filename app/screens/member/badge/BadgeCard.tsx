@@ -16,11 +16,11 @@ import { type OpenButtonState, TONES_BY_STATE } from './openButtonState';
 
 interface BadgeCardProps {
   state: OpenButtonState;
-  nearestReader: Reader | null;
+  targetReader: Reader | null;
   onOpen: () => void;
 }
 
-export function BadgeCard({ state, nearestReader, onOpen }: BadgeCardProps): ReactElement {
+export function BadgeCard({ state, targetReader, onOpen }: BadgeCardProps): ReactElement {
   const { t } = useTranslation();
   const { cardNumber } = useMemberSession().member;
   const isConnected = useIsConnected();
@@ -35,13 +35,13 @@ export function BadgeCard({ state, nearestReader, onOpen }: BadgeCardProps): Rea
 
   function getTitle(): string {
     if (isDisabled) return t('badge.availability.deviceDisabled.title');
-    return nearestReader?.label ?? t('badge.searchTitle');
+    return targetReader?.label ?? t('badge.searchTitle');
   }
 
   function getHint(): string {
     if (isDisabled) return t('badge.availability.deviceDisabled.message');
     if (state === 'sending') return t('badge.sendingHint');
-    return nearestReader ? t('badge.tapHint') : t('badge.searchHint');
+    return targetReader ? t('badge.tapHint') : t('badge.searchHint');
   }
 
   return (

@@ -2,33 +2,40 @@ import type { ReactElement } from 'react';
 
 import { useBadge } from '@/hooks/badge/useBadge';
 
-import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
-import { AvailabilityNotice } from './AvailabilityNotice';
+import { ActivationNotice } from './ActivationNotice';
 import { BadgeCard } from './BadgeCard';
 import { BluetoothNotice } from './BluetoothNotice';
 import { ReaderList } from './ReaderList';
+import { SuspensionNotice } from './SuspensionNotice';
+import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
 
 /** Holds the scan state, so that a signal update does not render the rest of the screen. */
 export function BadgePanel(): ReactElement {
-  const { availability, blockingStatus, detectedReaders, phase, requestEntry } = useBadge();
+  const { availability, blockingStatus, detectedReaders, phase, activeRequest, requestEntry } =
+    useBadge();
   const isDisabled = availability === 'deviceDisabled';
 
   if (availability === 'deviceUnregistered') return <DeviceSetupCard />;
-  if (availability === 'activationPending' || availability === 'memberSuspended') {
-    return <AvailabilityNotice availability={availability} />;
-  }
+  if (availability === 'activationPending') return <ActivationNotice />;
+  if (availability === 'memberSuspended') return <SuspensionNotice />;
   if (blockingStatus && !isDisabled) return <BluetoothNotice status={blockingStatus} />;
+
+  const requestedId = activeRequest?.peripheralId;
+  const target = detectedReaders.find(({ peripheralId, isNearest }) =>
+    requestedId ? peripheralId === requestedId : isNearest,
+  );
 
   return (
     <>
       <BadgeCard
         state={isDisabled ? 'disabled' : phase}
-        nearestReader={detectedReaders.find(({ isNearest }) => isNearest)?.reader ?? null}
+        targetReader={target?.reader ?? null}
         onOpen={() => requestEntry({ method: 'tap' })}
       />
       {!isDisabled && (
         <ReaderList
           detectedReaders={detectedReaders}
+          sendingPeripheralId={phase === 'sending' ? requestedId : undefined}
           onSelect={(peripheralId) => requestEntry({ method: 'tap', peripheralId })}
         />
       )}

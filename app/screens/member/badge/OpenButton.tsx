@@ -25,7 +25,8 @@ interface OpenButtonProps {
 export function OpenButton({ state, accessibilityHint, onPress }: OpenButtonProps): ReactElement {
   const { t } = useTranslation();
   const tone = TONES_BY_STATE[state];
-  const color = state === 'disabled' ? 'textMuted' : 'onAccent';
+  const isDisabled = state === 'disabled';
+  const color = isDisabled ? 'textMuted' : 'onAccent';
 
   function renderContent(): ReactElement {
     if (state === 'sending')
@@ -44,10 +45,12 @@ export function OpenButton({ state, accessibilityHint, onPress }: OpenButtonProp
 
   return (
     <View style={styles.container}>
-      <PulseRings tone={tone} isPulsing={state === 'idle' || state === 'sending'} />
+      {!isDisabled && (
+        <PulseRings tone={tone} isPulsing={state === 'idle' || state === 'sending'} />
+      )}
       <FeedbackPressable
         aria-label={t('badge.open')}
-        aria-busy={state !== 'idle' && state !== 'disabled'}
+        aria-busy={state !== 'idle' && !isDisabled}
         accessibilityHint={accessibilityHint}
         onPress={onPress}
         style={styles.circle}
@@ -56,7 +59,7 @@ export function OpenButton({ state, accessibilityHint, onPress }: OpenButtonProp
           colors={gradients[tone]}
           start={{ x: 0.2, y: 0 }}
           end={{ x: 0.8, y: 1 }}
-          style={[styles.circle, styles.content]}
+          style={[styles.circle, styles.content, isDisabled && styles.disabled]}
         >
           {renderContent()}
         </LinearGradient>
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
   container: { alignSelf: 'center', marginVertical: spacingScale.xxl },
   circle: { width: BUTTON_DIAMETER, height: BUTTON_DIAMETER, borderRadius: cornerRadius.full },
   content: { alignItems: 'center', justifyContent: 'center' },
+  disabled: { borderWidth: 1, borderColor: palette.borderStrong },
 });

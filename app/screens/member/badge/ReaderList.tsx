@@ -11,10 +11,15 @@ import { ReaderListItem } from './ReaderListItem';
 
 interface ReaderListProps {
   detectedReaders: DetectedReader[];
+  sendingPeripheralId: string | undefined;
   onSelect: (peripheralId: string) => void;
 }
 
-export function ReaderList({ detectedReaders, onSelect }: ReaderListProps): ReactElement {
+export function ReaderList({
+  detectedReaders,
+  sendingPeripheralId,
+  onSelect,
+}: ReaderListProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -32,6 +37,7 @@ export function ReaderList({ detectedReaders, onSelect }: ReaderListProps): Reac
           <ReaderListItem
             key={detectedReader.peripheralId}
             detectedReader={detectedReader}
+            isSending={detectedReader.peripheralId === sendingPeripheralId}
             onPress={() => onSelect(detectedReader.peripheralId)}
           />
         ))}

@@ -2,13 +2,14 @@ import type { ReaderKind } from '@varco/domain/access/reader';
 import { getSignalLevel, isRssiInRange, MAX_SIGNAL_LEVEL } from '@varco/domain/access/readerSignal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListItem } from '@/components/ListItem';
 import { StatusChip } from '@/components/StatusChip';
 import type { DetectedReader } from '@/hooks/badge/useDetectedReaders';
+import { palette } from '@/theme';
 
 import { SignalBars } from './SignalBars';
 
@@ -23,10 +24,15 @@ const KIND_ICONS: Record<ReaderKind, IconName> = {
 
 interface ReaderListItemProps {
   detectedReader: DetectedReader;
+  isSending: boolean;
   onPress: () => void;
 }
 
-export function ReaderListItem({ detectedReader, onPress }: ReaderListItemProps): ReactElement {
+export function ReaderListItem({
+  detectedReader,
+  isSending,
+  onPress,
+}: ReaderListItemProps): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { reader, bleName, rssi, isNearest } = detectedReader;
@@ -63,7 +69,11 @@ export function ReaderListItem({ detectedReader, onPress }: ReaderListItemProps)
               <StatusChip tone="accent" label={nearestText} />
             </View>
           )}
-          <SignalBars level={level} color="textPrimary" />
+          {isSending ? (
+            <ActivityIndicator aria-hidden color={palette.accent} />
+          ) : (
+            <SignalBars level={level} color="textPrimary" />
+          )}
         </>
       }
       accessibilityLabel={[reader.label, isNearest && nearestText, levelText]
