@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { fontFamily, palette, spacingScale, textStyles } from '@/theme';
 
 import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { FeedbackPressable } from './FeedbackPressable';
 import { Icon } from './Icon';
