@@ -55,13 +55,14 @@ export function createAccountActions(
     },
 
     async refreshSession() {
-      const session = requireMemberSession();
-      const [member, device] = await Promise.all([
-        fetchSessionDocument(firebase, 'members', session.member.id),
-        session.device && fetchSessionDocument(firebase, 'devices', session.device.id),
-      ]);
-      if (device) updateSession(sessionStore, session.user.id, { device });
-      if (member) updateSession(sessionStore, session.user.id, { member });
+      // Each result is applied on arrival, so it cannot replace a later one from a listener.
+      const { user, device: currentDevice } = requireMemberSession();
+      if (currentDevice) {
+        const device = await fetchSessionDocument(firebase, 'devices', currentDevice.id);
+        updateSession(sessionStore, user.id, { device });
+      }
+      const member = await fetchSessionDocument(firebase, 'members', user.id);
+      if (member) updateSession(sessionStore, user.id, { member });
     },
 
     async registerDevice() {
