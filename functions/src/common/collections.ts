@@ -19,6 +19,8 @@ export type UserDocument = Omit<User, 'id'>;
 
 export interface MemberDocument extends Omit<Member, 'id' | 'createdAt'>, MemberSearchFields {
   createdAt: Timestamp;
+  /** Includes the active device, the pending one, and all that count towards the daily limit. */
+  recentDeviceIds: string[];
 }
 
 export interface DeviceDocument extends Omit<

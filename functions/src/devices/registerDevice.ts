@@ -1,5 +1,6 @@
 import type { CallableInput } from '@varco/domain/callables';
 import { DAY_MS } from '@varco/domain/common/calendar';
+import type { EpochMs } from '@varco/domain/common/fields';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { assertRecentSignIn } from '../common/authorization';
@@ -30,9 +31,13 @@ async function isRepeatedRegistration(
   );
 }
 
+function isWithinLimitWindow(device: DeviceDocument, now: EpochMs): boolean {
+  return now - device.createdAt.toMillis() < DAY_MS;
+}
+
 function assertBelowDailyLimit({ caller, now }: CallableContext, devices: DeviceDocument[]): void {
-  const recentDevices = devices.filter((device) => now - device.createdAt.toMillis() < DAY_MS);
-  if (recentDevices.length >= MAX_REGISTRATIONS_PER_DAY) {
+  const registrationCount = devices.filter((device) => isWithinLimitWindow(device, now)).length;
+  if (registrationCount >= MAX_REGISTRATIONS_PER_DAY) {
     throw new RefusalError(
       'deviceLimitReached',
       `memberId=${caller.userId}: reached the limit of ${MAX_REGISTRATIONS_PER_DAY} device registrations in 24 h`,
@@ -71,7 +76,7 @@ export async function handleRegisterDevice(
   await runTransaction(callableContext, async (context) => {
     if (await isRepeatedRegistration(context, input)) return;
     assertRecentSignIn(context);
-    const { memberReference, devices } = await readMemberWithDevices(
+    const { memberReference, member, devices } = await readMemberWithDevices(
       context,
       context.caller.userId,
     );
@@ -79,11 +84,16 @@ export async function handleRegisterDevice(
 
     const pendingDevice = devices.find((device) => device.state === 'pending');
     if (pendingDevice) setDeviceDisabled(context, pendingDevice.deviceCode);
-    // Only the pending phone shows the new code, so staff can tell which phone they activate.
-    if (devices.length > 0) {
-      context.transaction.update(memberReference, { registrationCode: generateRegistrationCode() });
-    }
     createPendingDevice(context, input);
+
+    const retainedDeviceIds = devices
+      .filter((device) => device.state === 'active' || isWithinLimitWindow(device, context.now))
+      .map((device) => device.deviceCode);
+    context.transaction.update(memberReference, {
+      recentDeviceIds: [...retainedDeviceIds, input.deviceCode],
+      // Only the pending phone shows the new code, so staff can tell which phone they activate.
+      registrationCode: devices.length > 0 ? generateRegistrationCode() : member.registrationCode,
+    });
   });
   return null;
 }

@@ -7,6 +7,7 @@ import {
   type MemberDocument,
 } from '../common/collections';
 import type { TransactionContext } from '../common/runTransaction';
+import { readDevice } from '../devices/readDevice';
 
 interface MemberWithDevices {
   memberReference: DocumentReference<MemberDocument, MemberDocument>;
@@ -19,13 +20,15 @@ interface MemberWithDevices {
  * them per member. That keeps at most one device active and one pending.
  */
 export async function readMemberWithDevices(
-  { firestore, transaction, caller }: TransactionContext,
+  context: TransactionContext,
   memberId: string,
 ): Promise<MemberWithDevices> {
+  const { firestore, transaction, caller } = context;
   const memberReference = getCollection(firestore, 'members').doc(memberId);
   const member = getAccessibleData(await transaction.get(memberReference), caller);
-  const devices = await transaction.get(
-    getCollection(firestore, 'devices').where('memberId', '==', memberId),
+  // Read by id: a query in a transaction locks more than its results, which blocks other members.
+  const devices = await Promise.all(
+    member.recentDeviceIds.map((deviceId) => readDevice(context, deviceId)),
   );
-  return { memberReference, member, devices: devices.docs.map((device) => device.data()) };
+  return { memberReference, member, devices };
 }

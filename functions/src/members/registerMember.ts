@@ -63,6 +63,7 @@ export async function handleRegisterMember(context: Context, input: Input): Prom
       cardNumber: null,
       status: 'pending',
       createdAt: Timestamp.fromMillis(now),
+      recentDeviceIds: [],
       ...buildSearchFields(input.name, null),
     });
     return user;
