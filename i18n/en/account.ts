@@ -76,6 +76,6 @@ export const account = {
   },
   signOut: {
     title: 'Sign out?',
-    message: 'Nothing is lost. Sign in again with your e-mail and password to carry on.',
+    message: 'Nothing is lost. You’ll need your password to sign in again.',
   },
 };

@@ -50,10 +50,10 @@ export const account: typeof source = {
     title: 'Ora passa\nin reception',
     message: '{{centreName}} deve collegare questa registrazione alla tua tessera.',
     deskStep: 'Comunica il codice alla reception',
-    deskStepHint: 'La schermata si aggiorna da sola',
+    deskStepHint: 'La pagina si aggiorna da sola',
     doorStep: 'Apri la porta con il telefono',
   },
-  offline: 'Sei offline. La schermata si aggiornerà quando torna la connessione.',
+  offline: 'Sei offline. La pagina si aggiornerà quando torna la connessione.',
   rejected: {
     status: 'Non approvata',
     title: 'La tua registrazione non è stata approvata',
@@ -78,6 +78,6 @@ export const account: typeof source = {
   },
   signOut: {
     title: 'Vuoi uscire?',
-    message: 'Non perdi nulla. Per continuare, accedi di nuovo con e-mail e password.',
+    message: 'Non perdi nulla. Per accedere di nuovo ti servirà la password.',
   },
 };

@@ -1,7 +1,7 @@
 import { signInFormSchema } from '@varco/domain/accounts/signInForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/app/screens/shared/loginFieldProps';
@@ -18,20 +18,24 @@ import { useAccountActions } from '@/hooks/useAccountActions';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacingScale } from '@/theme';
 
+/** Below this height the full-size logo and title would push Sign in off the screen. */
+const COMPACT_HEIGHT_PT = 660;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useAccountActions();
   const form = useSchemaForm(signInFormSchema, { email: '', password: '' });
   const submission = useFormSubmission(form, signIn);
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_PT;
 
   return (
     <ScrollScreen
       backdrop={<RadialGlow centerX="15%" centerY="3%" radiusX="95%" radiusY="44%" />}
       contentStyle={styles.content}
     >
-      <BrandLogo />
-      <View style={styles.introduction}>
-        <AppText role="heading" variant="display">
+      <BrandLogo size={isCompact ? 44 : 64} />
+      <View style={[styles.introduction, !isCompact && styles.introductionMargins]}>
+        <AppText role="heading" variant={isCompact ? 'headline' : 'display'}>
           {t('account.signIn.title')}
         </AppText>
         <AppText color="textSecondary">{t('account.signIn.message')}</AppText>
@@ -76,7 +80,8 @@ const styles = StyleSheet.create({
     paddingTop: spacingScale.xl,
     paddingHorizontal: spacingScale.xl,
   },
-  introduction: { gap: spacingScale.sm, marginTop: spacingScale.md, marginBottom: spacingScale.lg },
+  introduction: { gap: spacingScale.sm },
+  introductionMargins: { marginTop: spacingScale.md, marginBottom: spacingScale.lg },
   // The link's 44 pt touch target already provides the spacing.
   resetLink: { alignSelf: 'flex-end', marginVertical: -spacingScale.sm },
 });

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { memberStatusSchema } from '@varco/domain/accounts/member';
+
+import { createCentreFixture, type CentreFixture } from '@/dev/fixtures/centreFixture';
+import { createMemberFixture } from '@/dev/fixtures/memberFixture';
+import { createReaderFixture } from '@/dev/fixtures/readerFixture';
+import { findRegistrationCode, signIn, signOut } from '@/tests/support/steps/accountSteps';
+import {
+  findButton,
+  launchPhone,
+  pressButton,
+  pressDialogButton,
+} from '@/tests/support/steps/commonSteps';
+
+let centre: CentreFixture;
+
+beforeAll(async () => {
+  centre = await createCentreFixture();
+});
+
+describe('Sign out', () => {
+  it.each(memberStatusSchema.options)(
+    'returns a member with status %s to Sign in',
+    async (status) => {
+      await launchPhone({ account: await createMemberFixture(centre, { status }) });
+
+      await signOut();
+
+      expect(await findButton('Sign in')).toBeOnTheScreen();
+    },
+  );
+
+  it('returns staff to Sign in', async () => {
+    await launchPhone({ account: centre.staff });
+
+    await signOut();
+
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
+
+  it('keeps the session when the confirmation is cancelled', async () => {
+    const member = await createMemberFixture(centre, { status: 'pending' });
+    await launchPhone({ account: member });
+
+    await pressButton('Sign out');
+    await pressDialogButton('Cancel');
+
+    expect(await findRegistrationCode()).toBe(member.registrationCode);
+  });
+
+  it('needs no new activation after the next sign-in', async () => {
+    const member = await createMemberFixture(centre);
+    const reader = await createReaderFixture(centre);
+    await launchPhone({ account: member, readers: [{ reader, rssi: -60 }] });
+    await signOut();
+
+    await signIn(member);
+    await pressButton('Open');
+
+    expect(await screen.findByText('Opened')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,13 @@
+import { registerCleanup } from './cleanup';
+
+/** Answers the next request to `functionName` with `createResponse` instead of the emulator. */
+export function interceptNextCall(functionName: string, createResponse: () => Promise<Response>) {
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
+    if (typeof url !== 'string' || !url.endsWith(`/${functionName}`))
+      return sendRequest(url, options);
+    fetchSpy.mockRestore();
+    return createResponse();
+  });
+  registerCleanup(() => fetchSpy.mockRestore());
+}
