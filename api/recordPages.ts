@@ -33,7 +33,7 @@ interface RecordPageRequest<Data> {
   cursor: SyncCursor | null;
 }
 
-/** Firestore's client SDK exposes no read time and the phone's clock may be wrong; this is neither. */
+/** A lower bound of the server's time: the SDK exposes no read time, and a phone's clock can be wrong. */
 async function fetchTokenIssueTime({ auth }: FirebaseClients): Promise<EpochMs> {
   await auth.authStateReady();
   if (!auth.currentUser) throw new BackendError('unauthenticated', 'auth.currentUser is null');

@@ -3,7 +3,7 @@ export const visits = {
   historyTitle: 'Your visits',
   deletedReader: 'Removed reader',
   status: { denied: 'Denied', pending: 'Not synced yet', refused: 'Not recorded' },
-  loadError: 'Couldn’t load your earlier visits.',
+  loadError: 'Couldn’t load all your visits.',
   refreshError: 'Couldn’t update your visits. These are the ones saved on this phone.',
   offline: 'You’re offline. These are the visits saved on this phone.',
   markedDay: 'visited',

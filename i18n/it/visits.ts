@@ -5,7 +5,7 @@ export const visits: typeof source = {
   historyTitle: 'I tuoi ingressi',
   deletedReader: 'Lettore rimosso',
   status: { denied: 'Negato', pending: 'Da inviare', refused: 'Non registrato' },
-  loadError: 'Impossibile caricare gli ingressi precedenti.',
+  loadError: 'Impossibile caricare tutti gli ingressi.',
   refreshError: 'Impossibile aggiornare gli ingressi. Vedi quelli salvati sul telefono.',
   offline: 'Sei offline. Vedi gli ingressi salvati sul telefono.',
   markedDay: 'con ingressi',

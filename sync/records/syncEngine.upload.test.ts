@@ -110,7 +110,7 @@ describe('failures', () => {
     expect(listNotes(phone.collection)).toMatchObject([{ syncStatus: 'synced' }]);
   });
 
-  it.each(['invalidInput', 'permissionDenied'])(
+  it.each(['invalidInput', 'permissionDenied', 'networkUnavailable'])(
     'uploads the other records when one fails with %s',
     async (reason) => {
       const phone = await startNoteSync({ isConnected: false });

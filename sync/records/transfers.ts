@@ -15,12 +15,11 @@ const FINAL_REFUSAL_REASONS: RefusalReason[] = [
   'notFound',
 ];
 
-/** Failures that the rest of the queue would meet too. */
-const OUTAGE_REASONS: FailureReason[] = [
-  'networkUnavailable',
-  'unauthenticated',
-  'tooManyRequests',
-];
+/**
+ * Failures that the rest of the queue would meet too. `networkUnavailable` is not one, because the
+ * Functions SDK reports a server error caused by a single record in the same way.
+ */
+const QUEUE_FAILURE_REASONS: FailureReason[] = ['unauthenticated', 'tooManyRequests'];
 
 export interface TransferContext<Data> {
   collection: RecordCollection<Data>;
@@ -55,7 +54,7 @@ export async function flushUploadQueue<Data>(context: TransferContext<Data>): Pr
       await uploadEntry(context, entry);
     } catch (error) {
       errors.push(error);
-      if (OUTAGE_REASONS.includes(getFailureReason(error))) break;
+      if (QUEUE_FAILURE_REASONS.includes(getFailureReason(error))) break;
     }
   }
   if (errors.length > 0) throw errors[0];

@@ -63,7 +63,7 @@ async function restartOfflineWithoutHistory() {
   await phone.keyValueStorage.multiRemove(keys.filter((key) => key.includes('records/')));
   phone.setNetworkMode('refuse');
   await phone.launchApp();
-  await screen.findByText('Couldn’t load your earlier visits.');
+  await screen.findByText('Couldn’t load all your visits.');
 }
 
 describe('recent visits', () => {
