@@ -3,17 +3,16 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { Member, MemberStatus } from '@varco/domain/accounts/member';
 import { parseSearchTerms } from '@varco/domain/accounts/memberSearch';
 
-import { BackendError } from '@/api/BackendError';
 import { reconnectFirestore } from '@/api/firebaseClients';
 import { type MemberCursor, searchMembers } from '@/api/members';
 
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useIsConnected } from '../useIsConnected';
+import { OFFLINE_ERROR } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
 const DEBOUNCE_DELAY_MS = 250;
-const OFFLINE_ERROR = new BackendError('networkUnavailable', 'isConnected is false');
 
 export interface MemberSearch {
   members: Member[];

@@ -9,12 +9,11 @@ import { createReaderFixture } from '@/dev/fixtures/readerFixture';
 import { errors } from '@/i18n/en/errors';
 import {
   fillField,
-  launchStaffApp,
   pressButton,
   pressDialogButton,
-  submitCardNumber,
-  UNREACHABLE_MESSAGE,
-} from '@/tests/support/staffScreens';
+  NETWORK_ERROR_MESSAGE,
+} from '@/tests/support/steps/commonSteps';
+import { launchStaffApp, submitCardNumber } from '@/tests/support/steps/staffSteps';
 import { createTestPhone } from '@/tests/support/testPhone';
 
 let centre;
@@ -92,11 +91,11 @@ describe('Link', () => {
   it('keeps the card number when the server is unreachable', async () => {
     const phone = await openRegistration();
     phone.setNetworkMode('refuse');
-    await screen.findByText(UNREACHABLE_MESSAGE);
+    await screen.findByText(NETWORK_ERROR_MESSAGE);
 
     await submitCardNumber('0048 2391');
     // The retry banner and the toast show the same message.
-    await waitFor(() => expect(screen.getAllByText(UNREACHABLE_MESSAGE).length).toBe(2));
+    await waitFor(() => expect(screen.getAllByText(NETWORK_ERROR_MESSAGE).length).toBe(2));
 
     expect(screen.getByLabelText('Customer card number')).toHaveDisplayValue('0048 2391');
   });
@@ -108,6 +107,7 @@ describe('Link', () => {
     await fillField('Name or code', 'nobody');
     await screen.findByText('No registration found');
     await pressButton('Clear search');
+    await pressButton('Luca Bianchi');
 
     expect(await screen.findByLabelText('Customer card number')).toHaveDisplayValue('0048');
   });

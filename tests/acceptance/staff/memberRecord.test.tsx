@@ -10,12 +10,11 @@ import { createPresenceFixture } from '@/dev/fixtures/presenceFixture';
 import { readDocument } from '@/dev/fixtures/readDocument';
 import { createReaderFixture } from '@/dev/fixtures/readerFixture';
 import {
-  launchStaffApp,
-  openMemberRecord,
   pressButton,
   pressDialogButton,
-  UNREACHABLE_MESSAGE,
-} from '@/tests/support/staffScreens';
+  NETWORK_ERROR_MESSAGE,
+} from '@/tests/support/steps/commonSteps';
+import { launchStaffApp, openMemberRecord } from '@/tests/support/steps/staffSteps';
 
 async function openNewMemberRecord(status = 'active') {
   const centre = await createCentreFixture();
@@ -55,7 +54,7 @@ describe('member record', () => {
     const { phone } = await openNewMemberRecord();
 
     phone.setNetworkMode('refuse');
-    await screen.findByText(UNREACHABLE_MESSAGE);
+    await screen.findByText(NETWORK_ERROR_MESSAGE);
 
     expect(screen.getByText('Pixel 9')).toBeOnTheScreen();
   });

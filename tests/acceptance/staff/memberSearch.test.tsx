@@ -7,15 +7,13 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { handleSetMemberStatus } from '@/functions/src/members/setMemberStatus';
 import { createMemberDocuments, generateNames } from '@/tests/support/memberDocuments';
 import { pullToRefresh } from '@/tests/support/pullToRefresh';
+import { fillField, pressButton, NETWORK_ERROR_MESSAGE } from '@/tests/support/steps/commonSteps';
 import {
-  fillField,
   launchStaffApp,
   openMemberRecord,
-  pressButton,
   pressTab,
-  UNREACHABLE_MESSAGE,
   waitForTextRemoval,
-} from '@/tests/support/staffScreens';
+} from '@/tests/support/steps/staffSteps';
 
 const SEARCH_LABEL = 'Name or card number';
 
@@ -146,7 +144,7 @@ describe('with an unreachable server', () => {
     phone.setNetworkMode(networkMode);
     await pressTab('Members');
     await screen.findByLabelText(SEARCH_LABEL);
-    await screen.findByText(UNREACHABLE_MESSAGE);
+    await screen.findByText(NETWORK_ERROR_MESSAGE);
     return phone;
   }
 

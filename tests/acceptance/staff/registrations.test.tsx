@@ -4,12 +4,11 @@ import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import {
   fillField,
-  launchStaffApp,
   pressButton,
   pressDialogButton,
-  UNREACHABLE_MESSAGE,
-  waitForTextRemoval,
-} from '@/tests/support/staffScreens';
+  NETWORK_ERROR_MESSAGE,
+} from '@/tests/support/steps/commonSteps';
+import { launchStaffApp, waitForTextRemoval } from '@/tests/support/steps/staffSteps';
 
 let centre;
 
@@ -77,7 +76,7 @@ describe('Registrations with an unreachable server', () => {
     const phone = await launchStaffApp(centre);
     phone.setNetworkMode(networkMode);
     await phone.restartApp();
-    await screen.findByText(UNREACHABLE_MESSAGE);
+    await screen.findByText(NETWORK_ERROR_MESSAGE);
     return phone;
   }
 

@@ -27,6 +27,7 @@ export function CardLinkForm({ member, drafts }: CardLinkFormProps): ReactElemen
         name="cardNumber"
         label={t('members.registrations.cardNumberLabel')}
         icon="card-account-details-outline"
+        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

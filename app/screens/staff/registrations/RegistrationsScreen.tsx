@@ -30,6 +30,12 @@ export function RegistrationsScreen(): ReactElement {
       ? centre.name
       : t('members.registrations.pendingCount', { count: pendingCount });
 
+  function handleSearchChange(text: string): void {
+    setSearchText(text);
+    // An expanded card that re-entered the results would take the focus from the search field.
+    setExpandedMemberId(null);
+  }
+
   return (
     <ListScreen
       header={
@@ -42,7 +48,7 @@ export function RegistrationsScreen(): ReactElement {
           <SearchField
             placeholder={t('members.registrations.searchLabel')}
             value={searchText}
-            onChangeText={setSearchText}
+            onChangeText={handleSearchChange}
           />
           <QueryErrorBanner error={error} onRetry={retryQuery} />
         </>

@@ -1,33 +1,17 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { CentreFixture } from '@/dev/fixtures/centreFixture';
 
-import { createTestPhone } from './testPhone';
-
-export const UNREACHABLE_MESSAGE = /^Can’t reach the server/;
+import { fillField, launchPhone, pressButton } from './commonSteps';
 
 export async function launchStaffApp(centre: CentreFixture) {
-  const phone = await createTestPhone({ account: centre.staff });
-  await phone.launchApp();
+  const phone = await launchPhone({ account: centre.staff });
   await screen.findByText(/^\d+ waiting$/);
   return phone;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressDialogButton(name: string) {
-  const dialog = await screen.findByTestId('confirm-dialog');
-  await userEvent.press(within(dialog).getByRole('button', { name }));
-}
-
 export async function pressTab(name: string) {
   await userEvent.press(await screen.findByRole('tab', { name }));
-}
-
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export async function waitForTextRemoval(text: string | RegExp) {
@@ -43,4 +27,5 @@ export async function openMemberRecord(name: string) {
   await pressTab('Members');
   await pressButton(name);
   await screen.findByText('Devices');
+  await screen.findByText('Recent visits');
 }
