@@ -1,10 +1,14 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { getAdminContext } from '@/dev/fixtures/adminContext';
-import { createCentreFixture } from '@/dev/fixtures/centreFixture';
-import { createMemberFixture } from '@/dev/fixtures/memberFixture';
-import { createReaderFixture } from '@/dev/fixtures/readerFixture';
-import { createTestPhone } from '@/tests/support/testPhone';
+import {
+  createBadgeScenario,
+  findNearestReaderRow,
+  findToast,
+  pressOpen,
+} from '@/tests/support/badgeScenario';
+import { signIn, signOut } from '@/tests/support/steps/accountSteps';
+import { findButton } from '@/tests/support/steps/commonSteps';
 
 const sendRequest = globalThis.fetch;
 
@@ -31,10 +35,7 @@ function interceptUploads() {
 }
 
 beforeEach(async () => {
-  const centre = await createCentreFixture();
-  const reader = await createReaderFixture(centre, { label: 'Main entrance' });
-  member = await createMemberFixture(centre);
-  phone = await createTestPhone({ account: member, readers: [{ reader, rssi: -60 }] });
+  ({ member, phone } = await createBadgeScenario());
   interceptUploads();
   await phone.launchApp();
   await screen.findByText('No visits yet');
@@ -49,9 +50,9 @@ async function restartWithNetwork(mode) {
 }
 
 async function openDoor() {
-  await screen.findByText('Nearest');
-  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
-  await screen.findByText('Opened');
+  await findNearestReaderRow();
+  await pressOpen();
+  await findToast('Opened');
 }
 
 async function queuePresence(mode) {
@@ -71,19 +72,6 @@ async function waitForSyncedPresence() {
 async function countServerPresences() {
   const presences = getAdminContext().firestore.collection('presences');
   return (await presences.where('memberId', '==', member.id).get()).size;
-}
-
-async function signOut() {
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  await userEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
-  await screen.findByRole('button', { name: 'Sign in' });
-}
-
-async function signIn() {
-  await userEvent.paste(await screen.findByLabelText('E-mail'), member.email);
-  await userEvent.paste(screen.getByLabelText('Password'), member.password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 }
 
 describe.each([
@@ -113,7 +101,7 @@ describe.each([
 
   it('stays signed in', async () => {
     await restartWithNetwork(mode);
-    await screen.findByText('Nearest');
+    await findNearestReaderRow();
 
     await restartWithNetwork('forward');
     await openDoor();
@@ -133,9 +121,10 @@ it('keeps a pending presence across a restart', async () => {
 it('uploads a presence that was pending at sign-out after the next sign-in', async () => {
   await queuePresence('refuse');
   await signOut();
+  await findButton('Sign in');
   await restartWithNetwork('forward');
 
-  await signIn();
+  await signIn(member);
   await waitForSyncedPresence();
 
   expect(await countServerPresences()).toBe(1);
@@ -148,6 +137,7 @@ it('removes the synced presences at sign-out while the network never answers', a
   await waitForSyncedPresence();
 
   await signOut();
+  await findButton('Sign in');
 
   const keys = await phone.keyValueStorage.getAllKeys();
   expect(keys.filter((key) => key.includes('records/'))).toEqual([]);

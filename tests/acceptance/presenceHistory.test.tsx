@@ -6,7 +6,7 @@ import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createPresenceFixture } from '@/dev/fixtures/presenceFixture';
 import { createReaderFixture } from '@/dev/fixtures/readerFixture';
-import { createTestPhone } from '@/tests/support/testPhone';
+import { launchPhone, pressButton } from '@/tests/support/steps/commonSteps';
 
 // UTC+14: the first presence falls in an earlier month in every other timezone.
 const TIMEZONE = 'Pacific/Kiritimati';
@@ -38,8 +38,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  phone = await createTestPhone({ account: member });
-  await phone.launchApp();
+  phone = await launchPhone({ account: member });
   await screen.findByText('See all');
 });
 
@@ -50,7 +49,7 @@ function getListedTimes(testId) {
 
 async function openLastMonth() {
   await userEvent.press(await screen.findByText('See all'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
+  await pressButton('Previous month');
 }
 
 function pressDay(day) {
