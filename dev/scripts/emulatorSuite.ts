@@ -16,8 +16,17 @@ export async function buildFunctions(): Promise<void> {
   if (exitCode !== 0) throw new Error(`the functions build exited with code ${exitCode}`);
 }
 
+interface EmulatorOptions {
+  configPath: string;
+  /** `QUIET` prints what the functions log. `SILENT` leaves that in firebase-debug.log. */
+  logVerbosity: 'QUIET' | 'SILENT';
+}
+
 /** Starts the emulators of `configPath`, runs `command`, stops them, and returns the exit code. */
-export async function runUnderEmulators(configPath: string, command: string): Promise<number> {
+export async function runUnderEmulators(
+  command: string,
+  { configPath, logVerbosity }: EmulatorOptions,
+): Promise<number> {
   const config = firebaseConfigSchema.parse(JSON.parse(await readFile(configPath, 'utf8')));
   const { host, port } = config.emulators.functions;
   const args = [
@@ -25,7 +34,7 @@ export async function runUnderEmulators(configPath: string, command: string): Pr
     `--config=${configPath}`,
     `--project=${PROJECT_ID}`,
     '--only=auth,firestore,functions',
-    '--log-verbosity=QUIET',
+    `--log-verbosity=${logVerbosity}`,
     command,
   ];
   const firebaseCli = startProcess('firebase', args, {

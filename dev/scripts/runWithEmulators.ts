@@ -5,5 +5,5 @@ runScript(async () => {
   const command = process.argv.slice(2).join(' ');
   if (command === '') throw new Error('usage: runWithEmulators.ts "<command>"');
   await buildFunctions();
-  return runUnderEmulators('firebase.test.json', command);
+  return runUnderEmulators(command, { configPath: 'firebase.test.json', logVerbosity: 'SILENT' });
 });

@@ -10,5 +10,8 @@ runScript(async () => {
     stdio: ['pipe', 'inherit', 'inherit'],
   });
   console.log('Starting the Firebase emulators…');
-  return runUnderEmulators('firebase.json', 'tsx dev/scripts/startPreview.ts');
+  return runUnderEmulators('tsx dev/scripts/startPreview.ts', {
+    configPath: 'firebase.json',
+    logVerbosity: 'QUIET',
+  });
 });

@@ -23,7 +23,7 @@ function printInstructions(): void {
   for (const name of TEST_LOGIN_NAMES) {
     console.log(`  ${TEST_LOGINS[name].padEnd(24)}${TEST_LOGIN_DESCRIPTIONS[name]}`);
   }
-  console.log();
+  console.log('\nThe blue bar on the right edge of the app opens the dev panel.\n');
 }
 
 function runMetro(devServerHost: string): Promise<number> {

@@ -1,4 +1,5 @@
 import { getCollection } from '@/functions/src/common/collections';
+import { findReaderToken } from '@/functions/src/readers/readerTokens';
 import { handleRotateReaderToken } from '@/functions/src/readers/rotateReaderToken';
 
 import { createCallerContext } from '../fixtures/adminContext';
@@ -6,9 +7,20 @@ import type { CentreFixture } from '../fixtures/centreFixture';
 import { DEFAULT_RSSI_BY_READER_ID } from '../seed/readers';
 import type { SimulatedReader } from './devServerSchemas';
 
+/** Firestore holds only a token's hash, so a token that staff issued has to be replaced. */
+async function ensureValidToken(
+  centre: CentreFixture,
+  readerId: string,
+  knownToken: string | null,
+): Promise<string> {
+  const context = createCallerContext(centre.staff);
+  if (knownToken && (await findReaderToken(context, knownToken))) return knownToken;
+  return (await handleRotateReaderToken(context, { readerId })).token;
+}
+
 /** Lists the readers that are in Firestore now, so one that staff add is simulated too. */
 export class ReaderRegistry {
-  private readonly tokensByReaderId = new Map<string, Promise<{ token: string }>>();
+  private readonly tokensByReaderId = new Map<string, Promise<string>>();
 
   async listReaders(centre: CentreFixture): Promise<SimulatedReader[]> {
     const { firestore } = createCallerContext(centre.staff);
@@ -24,12 +36,13 @@ export class ReaderRegistry {
     );
   }
 
-  /** Firestore holds only the hash of a token, so the first call for a reader issues a new one. */
-  private async getToken(centre: CentreFixture, readerId: string): Promise<string> {
-    const request =
-      this.tokensByReaderId.get(readerId) ??
-      handleRotateReaderToken(createCallerContext(centre.staff), { readerId });
-    this.tokensByReaderId.set(readerId, request);
-    return (await request).token;
+  /** Calls run in sequence, or two phones that start together would revoke each other's token. */
+  private getToken(centre: CentreFixture, readerId: string): Promise<string> {
+    const previousToken = this.tokensByReaderId.get(readerId) ?? Promise.resolve(null);
+    const token = previousToken
+      .catch(() => null)
+      .then((knownToken) => ensureValidToken(centre, readerId, knownToken));
+    this.tokensByReaderId.set(readerId, token);
+    return token;
   }
 }
