@@ -40,7 +40,11 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@varco/**', group: 'external' }],
+          pathGroups: [
+            { pattern: '@varco/**', group: 'external' },
+            { pattern: './**', group: 'parent', position: 'after' },
+          ],
+          distinctGroup: false,
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
@@ -70,6 +74,11 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ...PRODUCTION_RESTRICTIONS],
     },
+  },
+  {
+    // Functions read their environment at run time, so nothing is inlined.
+    files: ['functions/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   importDirectionConfigs,
   {
