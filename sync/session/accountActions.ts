@@ -46,12 +46,18 @@ export function createAccountActions(
 
     async createAccount(login) {
       sessionStore.setState({ unregisteredAccount: await createAccount(firebase, login) });
+      // The new account triggers a read of its user document. If that read overlaps
+      // `registerMember`, the next one can resume from it and still report the document as missing.
+      await reconcileSession();
     },
 
     async completeRegistration(input) {
       await callFunction(firebase, 'registerMember', input);
       await refreshClaims(firebase);
       await reconcileSession();
+      if (!sessionStore.getState().session) {
+        throw new BackendError('unknown', 'session is null after registerMember succeeded');
+      }
     },
 
     async refreshSession() {
