@@ -51,6 +51,18 @@ it('shows a long message for more than 4 s', () => {
   expect(screen.getByText('Opened')).toBeOnTheScreen();
 });
 
+it("keeps a toast when the previous toast's timer expires before the next render", () => {
+  renderToast();
+  act(() => jest.advanceTimersByTime(3999));
+
+  act(() => {
+    showToast({ tone: 'danger', title: 'Denied' });
+    jest.advanceTimersByTime(1);
+  });
+
+  expect(screen.getByText('Denied')).toBeOnTheScreen();
+});
+
 it('moves to the top while the keyboard is visible', () => {
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
 

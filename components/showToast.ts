@@ -26,6 +26,9 @@ export interface ToastContent {
 export function showToast(content: ToastContent): void {
   const text = [content.title, content.message].filter(Boolean).join('. ');
 
+  // `show` replaces the previous toast's timer only after a render, and until then that timer can
+  // hide the new toast. `hide` clears it synchronously.
+  Toast.hide();
   Toast.show({
     type: 'themed',
     props: content,
