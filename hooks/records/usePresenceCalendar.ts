@@ -10,7 +10,7 @@ import { useToday } from '../useToday';
 
 export interface PresenceCalendar {
   today: CalendarDate;
-  /** The month on show, as `YYYY-MM`. */
+  /** The displayed month, as `YYYY-MM`. */
   month: string;
   selectedDate: CalendarDate | null;
   /** The days of `month` that have a visit. */

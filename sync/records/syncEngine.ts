@@ -15,7 +15,7 @@ interface SyncEngineSettings<Data> {
   networkMonitor: NetworkMonitor;
 }
 
-/** Keeps one collection and its remote in step. */
+/** Synchronizes one collection with its remote. */
 export interface SyncEngine {
   /** `refreshError` is why the latest load or download failed, or null. */
   state: StoreApi<{ refreshError: unknown }>;

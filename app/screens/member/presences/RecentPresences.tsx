@@ -8,17 +8,15 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { RetryBanner } from '@/components/RetryBanner';
 import { SectionTitle } from '@/components/SectionTitle';
-import { useGrantedPresences } from '@/hooks/records/useGrantedPresences';
+import { useRecentPresences } from '@/hooks/records/useRecentPresences';
 import { spacingScale } from '@/theme';
 
 import { EmptyPresenceList } from './EmptyPresenceList';
 
-const RECENT_PRESENCE_COUNT = 5;
-
 export function RecentPresences(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { entries, hasFullHistory, isLoading, refreshRecords } = useGrantedPresences();
+  const { entries, hasFullHistory, isLoading, refreshRecords } = useRecentPresences();
   const isEmpty = entries.length === 0;
   const seeAllAction = {
     label: t('common.seeAll'),
@@ -35,7 +33,7 @@ export function RecentPresences(): ReactElement {
       {isEmpty && hasFullHistory && <EmptyPresenceList period="history" />}
       {!isEmpty && (
         <ListGroup>
-          {entries.slice(0, RECENT_PRESENCE_COUNT).map(({ record, syncStatus }) => (
+          {entries.map(({ record, syncStatus }) => (
             <PresenceListItem key={record.id} presence={record} syncStatus={syncStatus} />
           ))}
         </ListGroup>

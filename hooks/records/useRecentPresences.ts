@@ -1,0 +1,27 @@
+import { getPeriodBounds } from '@varco/domain/access/visits';
+
+import type { PresenceRecord } from '@/store/records/presenceRecord';
+
+import { useSession } from '../useSession';
+import { useToday } from '../useToday';
+import { useGrantedPresences } from './useGrantedPresences';
+import type { RecordsResult } from './useRecords';
+
+const RECENT_PRESENCE_COUNT = 5;
+
+/**
+ * Returns the member's latest granted presences, newest first. A first download starts with the
+ * oldest page, so until it completes only today's presences and those not uploaded are included.
+ */
+export function useRecentPresences(): RecordsResult<PresenceRecord> {
+  const { entries, ...result } = useGrantedPresences();
+  const { timezone } = useSession().centre;
+  const { start: todayStart } = getPeriodBounds(useToday(), 'day', timezone);
+
+  const recentEntries = result.hasFullHistory
+    ? entries
+    : entries.filter(
+        ({ record, syncStatus }) => syncStatus !== 'synced' || record.at >= todayStart,
+      );
+  return { ...result, entries: recentEntries.slice(0, RECENT_PRESENCE_COUNT) };
+}
