@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { memberSchema } from '@varco/domain/accounts/member';
 
 import { callFunction } from '@/api/callFunction';
@@ -12,6 +12,7 @@ import {
   launchBadge,
   pressOpen,
 } from '@/tests/support/badgeScenario';
+import { findButton, pressButton } from '@/tests/support/steps/commonSteps';
 import { signInClient } from '@/tests/support/testClients';
 
 async function callAsStaff(centre, functionName, input) {
@@ -86,14 +87,14 @@ describe('a phone whose credential cannot be read', () => {
     const { phone } = await createBadgeScenario();
     jest.spyOn(phone.secureStorage, 'getItem').mockRejectedValue(new Error('decryption failed'));
     await phone.launchApp();
-    expect(await screen.findByRole('button', { name: 'Get a new code' })).toBeOnTheScreen();
+    expect(await findButton('Get a new code')).toBeOnTheScreen();
   });
 });
 
 describe('the member photo', () => {
   it('offers to sign out', async () => {
     await launchBadge();
-    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await pressButton('Sign out');
     expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
   });
 });

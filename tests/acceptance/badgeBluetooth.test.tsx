@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setAppState } from '@/tests/support/appState';
 import {
@@ -8,6 +8,7 @@ import {
   launchBadge,
   pressOpen,
 } from '@/tests/support/badgeScenario';
+import { findButton, pressButton } from '@/tests/support/steps/commonSteps';
 
 async function launchWithStatus(bluetoothStatus) {
   const { phone, transport } = await createBadgeScenario({ bluetoothStatus });
@@ -19,7 +20,7 @@ describe('acceptance check 11: Bluetooth permission denied', () => {
   it('shows an explanation and a link to the settings', async () => {
     const transport = await launchWithStatus('permissionDenied');
     expect(await screen.findByText(/Varco uses Bluetooth to find the readers/)).toBeOnTheScreen();
-    await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
     expect(transport.openedSettings).toEqual(['permissionDenied']);
   });
 });
@@ -27,15 +28,15 @@ describe('acceptance check 11: Bluetooth permission denied', () => {
 describe('an undetermined permission', () => {
   it('leads to the reader list when the member grants it', async () => {
     await launchWithStatus('permissionUndetermined');
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
     expect(await findNearestReaderRow()).toBeOnTheScreen();
   });
 
   it('leads to the settings link when the member denies it', async () => {
     const transport = await launchWithStatus('permissionUndetermined');
     transport.permissionAnswer = 'denied';
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
-    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    await pressButton('Continue');
+    expect(await findButton('Open settings')).toBeOnTheScreen();
   });
 });
 

@@ -9,11 +9,12 @@ import { createTestPhone } from './testPhone';
 /** Creates an active member whose phone is near a door (-60 dBm) and a turnstile (-80 dBm). */
 export async function createBadgeScenario(phoneOptions = {}) {
   const centre = await createCentreFixture();
-  const [member, door, turnstile] = await Promise.all([
-    createMemberFixture(centre),
-    createReaderFixture(centre, { label: 'Main entrance' }),
-    createReaderFixture(centre, { label: 'Pool turnstile', kind: 'turnstile' }),
-  ]);
+  const member = await createMemberFixture(centre);
+  const door = await createReaderFixture(centre, { label: 'Main entrance' });
+  const turnstile = await createReaderFixture(centre, {
+    label: 'Pool turnstile',
+    kind: 'turnstile',
+  });
   const readers = [
     { reader: turnstile, rssi: -80 },
     { reader: door, rssi: -60 },
