@@ -12,7 +12,7 @@ import { useStore } from 'zustand';
 import { AppNavigator } from '@/app/navigation/AppNavigator';
 import { DialogProvider } from '@/components/DialogProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { ToastHost } from '@/components/ToastHost';
+import { ToastProvider } from '@/components/ToastProvider';
 import { AppContext } from '@/hooks/AppContext';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { createI18n } from '@/i18n/createI18n';
@@ -43,11 +43,12 @@ export function App({ services }: AppProps): ReactElement {
           <ErrorBoundary>
             <AppContext value={appContext}>
               <QueryClientProvider client={appContext.queryClient}>
-                <DialogProvider>{isReady && <AppNavigator />}</DialogProvider>
+                <ToastProvider>
+                  <DialogProvider>{isReady && <AppNavigator />}</DialogProvider>
+                </ToastProvider>
               </QueryClientProvider>
             </AppContext>
           </ErrorBoundary>
-          <ToastHost />
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

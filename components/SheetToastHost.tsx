@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { type ReactElement, use, useEffect, useRef } from 'react';
+import type { ToastShowParams } from 'react-native-toast-message';
 
 import { ToastHost } from './ToastHost';
+import { RootToastHostContext } from './ToastProvider';
 
 /**
  * Shows toasts over a sheet, whose modal covers the app's own `ToastHost`. A toast that is still
@@ -9,13 +10,12 @@ import { ToastHost } from './ToastHost';
  */
 export function SheetToastHost(): ReactElement {
   const visibleToast = useRef<ToastShowParams>(undefined);
+  const rootHost = use(RootToastHostContext);
 
-  useEffect(
-    () => () => {
-      if (visibleToast.current) Toast.show(visibleToast.current);
-    },
-    [],
-  );
+  useEffect(() => {
+    rootHost?.suspendRootHost();
+    return () => rootHost?.resumeRootHost(visibleToast.current);
+  }, [rootHost]);
 
   function handleShow(toast?: ToastShowParams): void {
     visibleToast.current = toast;

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 
 import { renderComponent } from '@/tests/support/renderComponent';
 
+import { BottomSheet } from './BottomSheet';
 import { showToast } from './showToast';
 
 jest.mock('expo-haptics', () => ({
@@ -69,4 +70,18 @@ it('moves to the top while the keyboard is visible', () => {
   renderToast();
 
   expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ top: 0 });
+});
+
+it('shows over an open sheet after an earlier toast has expired behind it', () => {
+  renderToast();
+  screen.rerender(
+    <BottomSheet isVisible title="Details" onClose={jest.fn()}>
+      <View />
+    </BottomSheet>,
+  );
+  act(() => jest.advanceTimersByTime(4000));
+
+  act(() => showToast({ tone: 'danger', title: 'Denied' }));
+
+  expect(within(screen.getByLabelText('Details')).getByText('Denied')).toBeOnTheScreen();
 });

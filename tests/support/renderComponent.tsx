@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 
 import { DialogProvider } from '@/components/DialogProvider';
-import { ToastHost } from '@/components/ToastHost';
+import { ToastProvider } from '@/components/ToastProvider';
 import { createI18n } from '@/i18n/createI18n';
 
 /** Renders `element` with the providers that the UI kit needs, and no data layer. */
@@ -12,8 +12,9 @@ export function renderComponent(element, languageTag = 'en-GB') {
   function KitProviders({ children }) {
     return (
       <I18nextProvider i18n={i18n}>
-        <ToastHost />
-        <DialogProvider>{children}</DialogProvider>
+        <ToastProvider>
+          <DialogProvider>{children}</DialogProvider>
+        </ToastProvider>
       </I18nextProvider>
     );
   }
