@@ -5,6 +5,7 @@ import {
 
 import { getCollection } from '../common/collections';
 import type { ServerContext } from '../common/context';
+import { setDocument } from '../common/setDocument';
 import { ensureStaffAuthAccount, grantStaffRole } from '../staff/staffAccounts';
 
 interface CentreInput {
@@ -37,16 +38,19 @@ export async function createCentre(
   try {
     await grantStaffRole(context, staffUserId, staffFields);
     // Written last, because members can register as soon as this document exists.
-    await centres.doc(centreId).create({
+    await setDocument(centres.doc(centreId), {
       name: input.name,
       timezone: input.timezone,
       bookingCancelHours: DEFAULT_BOOKING_CANCEL_HOURS,
       bookingOpenDays: DEFAULT_BOOKING_OPEN_DAYS,
     });
   } catch (error) {
-    // Frees the e-mail address for the next attempt.
-    await auth.deleteUser(staffUserId);
-    await getCollection(firestore, 'users').doc(staffUserId).delete();
+    // Includes the centre, because a write that reports a failure may have been applied.
+    await Promise.all([
+      auth.deleteUser(staffUserId),
+      getCollection(firestore, 'users').doc(staffUserId).delete(),
+      centres.doc(centreId).delete(),
+    ]);
     throw error;
   }
   return { centreId, staffUserId };

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import type { HttpsFunction } from 'firebase-functions/v2/https';
 
 import type { ServerContext } from '../common/context';
@@ -36,6 +37,9 @@ export async function handleGetAccessList(
   }
 
   const page = await readAccessListPage(context, readerToken.data().centreId, cursor);
-  await recordPoll(context, readerToken);
+  // The poll time is informational, so a failed write must not withhold a revocation.
+  await recordPoll(context, readerToken).catch((error: unknown) => {
+    logger.warn(`readerId=${readerToken.id}: failed to write lastPolledAt`, error);
+  });
   response.json(page);
 }

@@ -5,6 +5,7 @@ import type { ServerContext } from '../common/context';
 import { generateToken, hashText } from '../common/crypto';
 import { hasErrorCode } from '../common/hasErrorCode';
 import { RefusalError } from '../common/RefusalError';
+import { setDocument } from '../common/setDocument';
 
 const STAFF_USER_ID_PREFIX = 'staff-';
 const CENTRE_HASH_LENGTH = 16;
@@ -56,5 +57,6 @@ export async function grantStaffRole(
   { centreId, email }: StaffAccountFields,
 ): Promise<void> {
   await auth.setCustomUserClaims(userId, { role: 'staff', centreId });
-  await getCollection(firestore, 'users').doc(userId).set({ email, role: 'staff', centreId });
+  const userReference = getCollection(firestore, 'users').doc(userId);
+  await setDocument(userReference, { email, role: 'staff', centreId });
 }
