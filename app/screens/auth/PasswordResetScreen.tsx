@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { EMAIL_FIELD_PROPS } from '@/app/screens/shared/loginFieldProps';
 import { SubmitButton } from '@/app/screens/shared/SubmitButton';
 import { AppText } from '@/components/AppText';
-import { FormTextField } from '@/components/FormTextField';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useFormSubmission } from '@/hooks/account/useFormSubmission';
@@ -15,6 +13,7 @@ import { usePasswordReset } from '@/hooks/account/usePasswordReset';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacingScale } from '@/theme';
 
+import { EmailField } from './EmailField';
 import { PasswordResetConfirmation } from './PasswordResetConfirmation';
 
 export function PasswordResetScreen({
@@ -38,12 +37,9 @@ export function PasswordResetScreen({
       {recipientEmail === null ? (
         <>
           <AppText color="textSecondary">{t('account.passwordReset.message')}</AppText>
-          <FormTextField
-            {...EMAIL_FIELD_PROPS}
+          <EmailField
             control={form.control}
             name="email"
-            label={t('account.fields.email')}
-            placeholder={t('account.fields.emailPlaceholder')}
             autoFocus
             returnKeyType="send"
             onSubmitEditing={submission.submitForm}

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/app/screens/shared/loginFieldProps';
+import { PASSWORD_FIELD_PROPS } from '@/app/screens/shared/passwordFieldProps';
 import { FormTextField } from '@/components/FormTextField';
 import type { RegistrationForm } from '@/hooks/account/useRegistrationForm';
 
 import { BirthDateField } from './BirthDateField';
 import { CentreField } from './CentreField';
+import { EmailField } from './EmailField';
 
 interface RegistrationFieldsProps {
   form: RegistrationForm;
@@ -38,13 +39,9 @@ export function RegistrationFields({
       />
       {hasLoginFields && (
         <>
-          <FormTextField
+          <EmailField
             {...textFieldProps}
-            {...EMAIL_FIELD_PROPS}
             name="email"
-            label={t('account.fields.email')}
-            placeholder={t('account.fields.emailPlaceholder')}
-            textContentType="username"
             onSubmitEditing={() => setFocus('password')}
           />
           <FormTextField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/app/screens/shared/loginFieldProps';
+import { PASSWORD_FIELD_PROPS } from '@/app/screens/shared/passwordFieldProps';
 import { SubmitButton } from '@/app/screens/shared/SubmitButton';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -17,6 +17,8 @@ import { useFormSubmission } from '@/hooks/account/useFormSubmission';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacingScale } from '@/theme';
+
+import { EmailField } from './EmailField';
 
 /** Below this height the full-size logo and title would push Sign in off the screen. */
 const COMPACT_HEIGHT_PT = 660;
@@ -40,13 +42,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         </AppText>
         <AppText color="textSecondary">{t('account.signIn.message')}</AppText>
       </View>
-      <FormTextField
-        {...EMAIL_FIELD_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('account.fields.email')}
-        placeholder={t('account.fields.emailPlaceholder')}
-        textContentType="username"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

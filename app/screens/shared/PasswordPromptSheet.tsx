@@ -11,7 +11,7 @@ import type { PasswordPrompt } from '@/hooks/account/useRecentSignInAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 
-import { PASSWORD_FIELD_PROPS } from './loginFieldProps';
+import { PASSWORD_FIELD_PROPS } from './passwordFieldProps';
 import { SubmitButton } from './SubmitButton';
 
 /** Unmounts with the sheet, so a typed password is not retained. */

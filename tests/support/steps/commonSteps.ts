@@ -10,11 +10,11 @@ export async function launchPhone(options?: TestPhoneOptions) {
   return phone;
 }
 
-export function findButton(name: string) {
+export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
-export async function pressButton(name: string) {
+export async function pressButton(name: string | RegExp) {
   await userEvent.press(await findButton(name));
 }
 

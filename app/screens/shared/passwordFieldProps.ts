@@ -1,13 +1,5 @@
 import type { TextFieldProps } from '@/components/TextField';
 
-export const EMAIL_FIELD_PROPS = {
-  icon: 'email-outline',
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies Partial<TextFieldProps>;
-
 export const PASSWORD_FIELD_PROPS = {
   icon: 'lock-outline',
   secureTextEntry: true,
