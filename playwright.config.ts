@@ -35,7 +35,8 @@ export default defineConfig({
   },
   webServer: {
     command: 'tsx dev/scripts/startPreview.ts',
-    env: { PREVIEW_PORT: String(PREVIEW_PORT) },
+    // With CI set, Metro watches no files, so an edit cannot reload a page during a test.
+    env: { PREVIEW_PORT: String(PREVIEW_PORT), CI: 'true' },
     url: PREVIEW_URL,
     timeout: 300_000,
   },

@@ -48,7 +48,7 @@ test('a member registers, is linked by staff and opens the door', async ({ openP
   await signInStaff(staffPage);
   await linkCard(staffPage, registrationCode);
 
-  await expect(memberPage.getByText('Nearest')).toBeVisible();
+  await expect(memberPage.getByRole('button', { name: 'Nearest' })).toBeVisible();
   await memberPage.evaluate('varcoDev.refreshAccessLists()');
   await memberPage.getByRole('button', { name: 'Open', exact: true }).click();
 
