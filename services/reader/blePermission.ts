@@ -1,7 +1,7 @@
 import { PermissionsAndroid, type Permission } from 'react-native';
 
-import { getPermissionGroup } from './permissionGroup';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import { getPermissionGroup } from './permissionGroup';
 
 /** The permission belongs to the installation, so its key has no user id. */
 const STORAGE_KEY_PREFIX = 'bluetoothPermission';

@@ -1,12 +1,12 @@
 import { BleManager } from 'react-native-ble-plx';
 
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { exchangePacket } from './bleExchange';
 import { createBlePermission } from './blePermission';
 import { startBleScan } from './bleScan';
 import { openSettings } from './bleStatus';
 import type { ReaderTransport, ScanObserver } from './ReaderTransport';
 import { createScanRateLimiter } from './scanRateLimiter';
-import type { KeyValueStorage } from '../storage/KeyValueStorage';
 
 /** The library runs one scan at a time, so stop a scan before starting the next. */
 export function createBleReaderTransport(storage: KeyValueStorage): ReaderTransport {

@@ -1,6 +1,6 @@
+import type { EpochMs } from '../common/fields';
 import type { Reader, ReaderKind } from './reader';
 import { isRssiInRange, isSignalExpired, type ReaderSignal } from './readerSignal';
-import type { EpochMs } from '../common/fields';
 
 /** A reader of the member's centre that is in range, and may therefore receive a packet. */
 export interface TargetReader {

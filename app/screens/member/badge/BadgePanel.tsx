@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { useBadge } from '@/hooks/badge/useBadge';
 
+import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
 import { ActivationNotice } from './ActivationNotice';
 import { BadgeCard } from './BadgeCard';
 import { BluetoothNotice } from './BluetoothNotice';
 import { ReaderList } from './ReaderList';
 import { SuspensionNotice } from './SuspensionNotice';
-import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
 
 /** Holds the scan state, so that a signal update does not render the rest of the screen. */
 export function BadgePanel(): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/components/ScrollScreen';
 
+import { RecentPresences } from '../presences/RecentPresences';
 import { BadgePanel } from './BadgePanel';
 import { BadgeTitleBar } from './BadgeTitleBar';
-import { RecentPresences } from '../presences/RecentPresences';
 
 export function BadgeScreen(): ReactElement {
   return (
