@@ -1,24 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { browserLocalPersistence } from 'firebase/auth';
-import { Platform } from 'react-native';
 import type { StoreApi } from 'zustand';
 
 import { signInAccount } from '@/api/auth';
-import {
-  createAuthPersistence,
-  createFirebaseClients,
-  type FirebaseClients,
-} from '@/api/firebaseClients';
 import { getDeviceInfo } from '@/services/deviceInfo';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
 import type { AppServices } from '@/sync/AppServices';
 
-import { connectEmulators, EMULATOR_SETTINGS, type EmulatorHosts } from '../emulators';
+import type { EmulatorHosts } from '../emulators';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { TEST_PASSWORD } from '../seed/testLogins';
 import type { SimulatedReader } from '../server/devServerSchemas';
 import { fetchEnvironment, setProxyMode } from './devServerClient';
 import { loadSettingsStore, type DevSettings } from './devSettings';
+import { createEmulatorClients } from './emulatorClients';
 import type { LaunchOptions } from './launchOptions';
 import { openPhoneStorage } from './phoneStorage';
 import { SimulatedBluetooth } from './SimulatedBluetooth';
@@ -31,14 +24,6 @@ export interface DevPhone {
   updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
   switchAccount: (email: string, password?: string) => Promise<void>;
   refreshAccessLists: () => Promise<void>;
-}
-
-function createEmulatorClients(appName: string, hosts: EmulatorHosts): FirebaseClients {
-  const persistence =
-    Platform.OS === 'web' ? browserLocalPersistence : createAuthPersistence(AsyncStorage);
-  const firebase = createFirebaseClients({ ...EMULATOR_SETTINGS, appName }, persistence);
-  connectEmulators(firebase, hosts);
-  return firebase;
 }
 
 export async function createDevPhone({

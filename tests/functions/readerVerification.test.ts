@@ -88,12 +88,21 @@ it.each(['pending', 'suspended'])('denies the device of a %s member', async (sta
   expect(reply).toEqual({ result: 'denied', reason: 'unknownDevice' });
 });
 
-it('keeps its access list when the server is unreachable', async () => {
-  const proxy = await startNetworkProxy();
-  const { credential, reader } = await createScenario(getFunctionUrl('getAccessList', proxy.hosts));
-  proxy.setMode('refuse');
+describe('when the server is unreachable', () => {
+  let proxy;
+  beforeEach(async () => {
+    proxy = await startNetworkProxy();
+  });
+  afterEach(() => proxy.stopProxy());
 
-  await expect(reader.refreshAccessList().finally(proxy.stopProxy)).rejects.toThrow('fetch failed');
+  it('keeps its access list', async () => {
+    const { credential, reader } = await createScenario(
+      getFunctionUrl('getAccessList', proxy.hosts),
+    );
+    proxy.setMode('refuse');
 
-  expect(reader.verifyPacket(createPacketFixture(credential))).toEqual({ result: 'granted' });
+    await expect(reader.refreshAccessList()).rejects.toThrow('fetch failed');
+
+    expect(reader.verifyPacket(createPacketFixture(credential))).toEqual({ result: 'granted' });
+  });
 });
