@@ -11,24 +11,25 @@ export function generateNames(baseName: string, count: number) {
   );
 }
 
-/** Writes searchable members that have no account or device, in one batch. */
+/** Writes searchable members that have no account or device. */
 export async function createMemberDocuments(centre: CentreFixture, names: string[]) {
   const { firestore } = getAdminContext();
-  const batch = firestore.batch();
-  for (const name of names) {
-    const reference = firestore.collection('members').doc();
-    batch.create(reference, {
-      userId: reference.id,
-      centreId: centre.id,
-      name,
-      birthDate: '1990-04-12',
-      photoUrl: null,
-      registrationCode: 'ABCDEF',
-      cardNumber: null,
-      status: 'active',
-      createdAt: Date.now(),
-      ...buildSearchFields(name, null),
-    });
-  }
-  await batch.commit();
+  // Unlike a batch, a transaction retries the emulator's transient commit errors.
+  await firestore.runTransaction(async (transaction) => {
+    for (const name of names) {
+      const reference = firestore.collection('members').doc();
+      transaction.create(reference, {
+        userId: reference.id,
+        centreId: centre.id,
+        name,
+        birthDate: '1990-04-12',
+        photoUrl: null,
+        registrationCode: 'ABCDEF',
+        cardNumber: null,
+        status: 'active',
+        createdAt: Date.now(),
+        ...buildSearchFields(name, null),
+      });
+    }
+  });
 }

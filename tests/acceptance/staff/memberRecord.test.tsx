@@ -61,8 +61,11 @@ describe('member record', () => {
 
   it('reports a deleted member', async () => {
     const { member } = await openNewMemberRecord();
+    const { firestore } = getAdminContext();
 
-    await getAdminContext().firestore.doc(`members/${member.id}`).delete();
+    await firestore.runTransaction(async (transaction) => {
+      transaction.delete(firestore.doc(`members/${member.id}`));
+    });
 
     expect(await screen.findByText('Member not found')).toBeOnTheScreen();
   });
