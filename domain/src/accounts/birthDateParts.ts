@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { findBirthDateViolation } from './birthDate';
 import { calendarDateSchema, type CalendarDate } from '../common/fields';
 import { createIssueOptions } from '../common/validationCode';
+import { findBirthDateViolation } from './birthDate';
 
 const birthDatePartsSchema = z.object({
   day: z.string().trim(),

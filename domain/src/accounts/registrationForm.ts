@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { createBirthDatePartsSchema, type BirthDateParts } from './birthDateParts';
 import {
   documentIdSchema,
   emailSchema,
   shortTextSchema,
   type CalendarDate,
 } from '../common/fields';
+import { createBirthDatePartsSchema, type BirthDateParts } from './birthDateParts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** The limit of Firebase Authentication. */
