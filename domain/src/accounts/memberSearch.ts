@@ -1,5 +1,5 @@
-import { MAX_CARD_NUMBER_LENGTH } from './cardNumber';
 import { normalizeSearchText, splitSearchWords } from '../common/searchText';
+import { MAX_CARD_NUMBER_LENGTH } from './cardNumber';
 
 const MAX_PREFIX_LENGTH = MAX_CARD_NUMBER_LENGTH;
 
