@@ -1,0 +1,111 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { getEmulatorHosts, PROJECT_ID } from '@/dev/emulators';
+import { createLogin } from '@/dev/fixtures/accountFixture';
+import { closeAdminClients, getAdminContext } from '@/dev/fixtures/adminContext';
+import { createCentreFixture } from '@/dev/fixtures/centreFixture';
+import { createCentre } from '@/functions/src/centres/createCentre';
+
+import { callAsAccount, expectRefusal, signUpAccount } from './support/callableClient';
+import { queryFields, readClaims } from './support/storedDocuments';
+
+let input;
+
+beforeEach(() => {
+  input = {
+    name: `Test centre ${randomUUID()}`,
+    timezone: 'Europe/Rome',
+    staffEmail: createLogin().email,
+  };
+});
+afterEach(() => jest.restoreAllMocks());
+afterAll(closeAdminClients);
+
+function listCreatedCentres() {
+  return queryFields('centres', 'name', input.name);
+}
+
+describe('npm run centre:create', () => {
+  function runScript({ name, timezone, staffEmail }) {
+    const hosts = getEmulatorHosts();
+    const env = {
+      ...process.env,
+      FIRESTORE_EMULATOR_HOST: hosts.firestore,
+      FIREBASE_AUTH_EMULATOR_HOST: hosts.auth,
+    };
+    const options = [
+      `--project=${PROJECT_ID}`,
+      `--name=${name}`,
+      `--timezone=${timezone}`,
+      `--staff-email=${staffEmail}`,
+    ];
+    return promisify(execFile)('npm', ['run', '--silent', 'centre:create', '--', ...options], {
+      env,
+    });
+  }
+
+  it('creates the centre with the default booking settings', async () => {
+    await runScript(input);
+
+    expect(await listCreatedCentres()).toEqual([
+      { name: input.name, timezone: 'Europe/Rome', bookingCancelHours: 2, bookingOpenDays: 7 },
+    ]);
+  });
+
+  it('prints a link that sets the password of a working staff account', async () => {
+    const login = createLogin({ email: input.staffEmail });
+    const { stdout } = await runScript(input);
+    const link = new URL(stdout.match(/^http\S+/m)[0]);
+
+    link.searchParams.set('newPassword', login.password);
+    await fetch(link);
+
+    const request = callAsAccount(login, 'createStaffAccount', { email: createLogin().email });
+    await expect(request).resolves.toHaveProperty('userId');
+  });
+
+  it('exits with code 1 and names an invalid option', async () => {
+    await expect(runScript({ ...input, timezone: 'Rome' })).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('timezone: invalidTimezone'),
+    });
+  });
+});
+
+describe('createCentre', () => {
+  it('creates no centre when the staff e-mail is in use', async () => {
+    const { email } = await signUpAccount();
+
+    await expectRefusal(
+      createCentre(getAdminContext(), { ...input, staffEmail: email }),
+      'emailInUse',
+    );
+
+    expect(await listCreatedCentres()).toEqual([]);
+  });
+
+  it('creates one centre when it is repeated after a failure', async () => {
+    const context = getAdminContext();
+    jest.spyOn(context.auth, 'setCustomUserClaims').mockRejectedValueOnce(new Error('unavailable'));
+    await expect(createCentre(context, input)).rejects.toThrow('unavailable');
+
+    await createCentre(context, input);
+
+    expect(await listCreatedCentres()).toHaveLength(1);
+  });
+
+  it('refuses an existing centreId and keeps its staff account', async () => {
+    const { id, staff } = await createCentreFixture();
+
+    const request = createCentre(getAdminContext(), {
+      ...input,
+      centreId: id,
+      staffEmail: staff.email,
+    });
+
+    await expect(request).rejects.toThrow('already exists');
+    expect(await readClaims(staff)).toEqual({ role: 'staff', centreId: id });
+  });
+});
