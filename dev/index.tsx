@@ -2,10 +2,14 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, type ReactElement } from 'react';
+import { LogBox } from 'react-native';
 
 import { DevApp } from './DevApp';
 import { createDevPhone } from './phone/devPhone';
 import { readLaunchOptions } from './phone/launchOptions';
+
+// Firestore logs this error whenever it is offline, and LogBox would cover the tab bar with it.
+LogBox.ignoreLogs(['Could not reach Cloud Firestore backend']);
 
 const launchOptions = readLaunchOptions();
 const pendingPhone = createDevPhone(launchOptions).then((phone) => {
