@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CalendarDate } from '@varco/domain/common/fields';
+import type { Lesson } from '@varco/domain/lessons/lesson';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -14,6 +16,7 @@ export type ApplicantStackParams = {
 
 export type HomeTabParams = {
   Badge: undefined;
+  Lessons: { date: CalendarDate } | undefined;
 };
 
 export type MemberStackParams = {
@@ -24,11 +27,15 @@ export type MemberStackParams = {
 export type StaffTabParams = {
   Registrations: undefined;
   MemberSearch: undefined;
+  Timetable: { date: CalendarDate } | undefined;
 };
 
 export type StaffStackParams = {
   StaffHome: NavigatorScreenParams<StaffTabParams> | undefined;
   MemberRecord: { memberId: string };
+  LessonEditor:
+    { mode: 'create'; date: CalendarDate } | { mode: 'edit' | 'duplicate'; lesson: Lesson };
+  LessonRoster: { lessonId: string };
 };
 
 type StackParams = AuthStackParams & ApplicantStackParams & MemberStackParams & StaffStackParams;

@@ -2,8 +2,9 @@ import type { z } from 'zod';
 
 import { accessCallables } from './access/accessCallables';
 import { accountCallables } from './accounts/accountCallables';
+import { lessonCallables } from './lessons/lessonCallables';
 
-const schemasByName = { ...accountCallables, ...accessCallables };
+const schemasByName = { ...accountCallables, ...accessCallables, ...lessonCallables };
 type SchemasByName = typeof schemasByName;
 
 export type CallableName = keyof SchemasByName;

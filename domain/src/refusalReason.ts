@@ -17,5 +17,12 @@ export const refusalReasonSchema = z.enum([
   'deviceNotActive',
   'deviceDisabled',
   'invalidSignature',
+  'lessonFull',
+  'lessonCancelled',
+  'lessonStarted',
+  'bookingNotOpen',
+  'bookingOverlap',
+  'cancelWindowClosed',
+  'capacityBelowBookedCount',
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;

@@ -1,6 +1,10 @@
 /** One message for each `FailureReason`. */
 export const errors = {
   accountDisabled: 'This account has been disabled. Ask your centre for help.',
+  bookingNotOpen: 'Booking for this lesson hasn’t opened yet.',
+  bookingOverlap: 'There’s already a booking at this time.',
+  cancelWindowClosed: 'It’s too late to cancel this booking.',
+  capacityBelowBookedCount: 'More members than this have already booked.',
   cardNumberInUse: 'Another member already has this card number.',
   deviceCodeInUse: 'This phone’s code is already in use. Ask your centre for help.',
   deviceDisabled: 'This phone is disabled',
@@ -11,6 +15,9 @@ export const errors = {
   invalidInput: 'Some details aren’t valid. Check them and try again.',
   invalidSignature: 'This phone’s badge couldn’t be verified.',
   invalidStatusTransition: 'This member’s status has just changed. Check it and try again.',
+  lessonCancelled: 'This lesson has been cancelled.',
+  lessonFull: 'Lesson full',
+  lessonStarted: 'This lesson has already started.',
   memberNotActive: 'This membership isn’t active.',
   networkUnavailable: 'Can’t reach the server. Check your connection and try again.',
   notFound: 'This item no longer exists.',

@@ -2,6 +2,10 @@ import type { errors as source } from '../en/errors';
 
 export const errors: typeof source = {
   accountDisabled: 'Questo account è stato disattivato. Chiedi aiuto al tuo centro.',
+  bookingNotOpen: 'Le prenotazioni per questa lezione non sono ancora aperte.',
+  bookingOverlap: 'C’è già una prenotazione in questo orario.',
+  cancelWindowClosed: 'È troppo tardi per disdire questa prenotazione.',
+  capacityBelowBookedCount: 'Le prenotazioni superano già questo numero.',
   cardNumberInUse: 'Un altro iscritto ha già questo numero di tessera.',
   deviceCodeInUse: 'Il codice di questo telefono è già in uso. Chiedi aiuto al tuo centro.',
   deviceDisabled: 'Questo telefono è disattivato',
@@ -12,6 +16,9 @@ export const errors: typeof source = {
   invalidInput: 'Alcuni dati non sono validi. Controllali e riprova.',
   invalidSignature: 'Impossibile verificare il badge di questo telefono.',
   invalidStatusTransition: 'Lo stato di questo iscritto è appena cambiato. Controlla e riprova.',
+  lessonCancelled: 'Questa lezione è stata annullata.',
+  lessonFull: 'Lezione al completo',
+  lessonStarted: 'Questa lezione è già iniziata.',
   memberNotActive: 'Questa iscrizione non è attiva.',
   networkUnavailable: 'Server non raggiungibile. Controlla la connessione e riprova.',
   notFound: 'Questo elemento non esiste più.',

@@ -6,6 +6,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the day on which `instant` falls in `timezone`. */
 export function getCalendarDate(instant: EpochMs, timezone: string): CalendarDate {
@@ -18,4 +19,19 @@ export function getCalendarDate(instant: EpochMs, timezone: string): CalendarDat
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getCalendarDate(Date.parse(date) + dayCount * DAY_MS, 'utc');
+}
+
+/** Keeps the local time in `timezone`, so across a daylight-saving change a day is 23 or 25 hours. */
+export function addLocalDays(instant: EpochMs, dayCount: number, timezone: string): EpochMs {
+  return DateTime.fromMillis(instant, { zone: timezone }).plus({ days: dayCount }).toMillis();
+}
+
+/** Returns the instant at which the clocks of `timezone` show `time` (`HH:mm`) on `date`. */
+export function getInstant(date: CalendarDate, time: string, timezone: string): EpochMs {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timezone }).toMillis();
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return addDays(date, 1 - DateTime.fromISO(date, { zone: 'utc' }).weekday);
 }

@@ -1,0 +1,3 @@
+import type { timetable as source } from '../en/timetable';
+
+export const timetable: typeof source = {};
