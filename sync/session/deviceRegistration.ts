@@ -24,11 +24,10 @@ async function uploadCredential(
     platform: services.deviceInfo.platform,
     modelName: services.deviceInfo.modelName,
   });
-  // Registering a device renews `member.registrationCode`.
-  const [device, member] = await Promise.all([
-    fetchSessionDocument(services.firebase, 'devices', credential.deviceCode),
-    fetchSessionDocument(services.firebase, 'members', userId),
-  ]);
+  // Registering a device renews `member.registrationCode`. The member listener answers the second
+  // read, and is known to be current only once the first has returned.
+  const device = await fetchSessionDocument(services.firebase, 'devices', credential.deviceCode);
+  const member = await fetchSessionDocument(services.firebase, 'members', userId);
   return member ? { device, member } : { device };
 }
 
@@ -39,8 +38,12 @@ export async function registerNewDevice(
 ): Promise<SessionChange> {
   const credential = createDeviceCredential(generateUuid(), generateRandomBytes(SECRET_BYTE_COUNT));
   await writeCredential(runtime.services.secureStorage, userId, credential);
-  runtime.sessionStore.setState({ credential });
-  return uploadCredential(runtime, userId, credential);
+  try {
+    return await uploadCredential(runtime, userId, credential);
+  } finally {
+    // This starts the device listener. Started before the upload, it would answer reads as missing.
+    runtime.sessionStore.setState({ credential });
+  }
 }
 
 /**
