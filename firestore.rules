@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied: every write to these collections, and all access to
-// credentials, cardNumbers and readerTokens. Cloud Functions use the Admin SDK, which is exempt.
+// credentials, cardNumbers, memberLocks and readerTokens. Cloud Functions use the Admin SDK, which
+// is exempt.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -26,6 +27,11 @@ service cloud.firestore {
 
     function isCentreStaff(centreId) {
       return isStaff() && request.auth.token.centreId == centreId;
+    }
+
+    // Independent of the member's status, so that a listener continues when the status changes.
+    function isCentreUser(centreId) {
+      return isSignedIn() && getStoredUser().centreId == centreId;
     }
 
     // Public, because the registration form lists the centres before an account exists.
@@ -53,9 +59,18 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.memberId) || isCentreStaff(resource.data.centreId);
     }
 
-    // Independent of the member's status, so that a listener continues when the status changes.
     match /readers/{readerId} {
-      allow read: if isSignedIn() && getStoredUser().centreId == resource.data.centreId;
+      allow read: if isCentreUser(resource.data.centreId);
+    }
+
+    match /lessons/{lessonId} {
+      allow get: if isSignedIn() && resource == null;
+      allow read: if isCentreUser(resource.data.centreId);
+    }
+
+    // A missing booking is denied too: its id is predictable, so the answer would show who booked.
+    match /bookings/{bookingId} {
+      allow read: if isOwner(resource.data.memberId) || isCentreStaff(resource.data.centreId);
     }
   }
 }

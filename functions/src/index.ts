@@ -2,7 +2,13 @@ import { initializeApp } from 'firebase-admin/app';
 import { defineString } from 'firebase-functions/params';
 import { onRequest } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 
+import { handleBookLesson } from './bookings/bookLesson';
+import { handleCancelLesson } from './bookings/cancelLesson';
+import { handleFinalizeBookings } from './bookings/finalizeBookings';
+import { serializeByLesson } from './bookings/serializeByLesson';
+import { handleSetBookingState } from './bookings/setBookingState';
 import {
   authorizeMember,
   authorizeSignedIn,
@@ -14,6 +20,9 @@ import { defineCallable } from './common/defineCallable';
 import { handleActivateDevice } from './devices/activateDevice';
 import { handleDisableDevice } from './devices/disableDevice';
 import { handleRegisterDevice } from './devices/registerDevice';
+import { handleCancelTimetableLesson } from './lessons/cancelTimetableLesson';
+import { handleCreateLessons } from './lessons/createLessons';
+import { handleUpdateLesson } from './lessons/updateLesson';
 import { handleLinkMember } from './members/linkMember';
 import { handleRegisterMember } from './members/registerMember';
 import { handleSetMemberStatus } from './members/setMemberStatus';
@@ -65,6 +74,41 @@ export const uploadPresence = defineCallable(
   'uploadPresence',
   authorizeMember,
   handleUploadPresence,
+);
+
+export const createLessons = defineCallable('createLessons', authorizeStaff, handleCreateLessons);
+export const updateLesson = defineCallable(
+  'updateLesson',
+  authorizeStaff,
+  serializeByLesson(handleUpdateLesson),
+);
+export const cancelTimetableLesson = defineCallable(
+  'cancelTimetableLesson',
+  authorizeStaff,
+  serializeByLesson(handleCancelTimetableLesson),
+);
+
+export const bookLesson = defineCallable(
+  'bookLesson',
+  authorizeMember,
+  serializeByLesson(handleBookLesson),
+  // The lock covers one instance, so few instances take many requests each: at most `maxInstances`
+  // bookings contend for a lesson. `concurrency` is within async-lock's queue limit of 1,000.
+  { concurrency: 500, maxInstances: 4, cpu: 1, memory: '512MiB' },
+);
+export const cancelLesson = defineCallable(
+  'cancelLesson',
+  authorizeMember,
+  serializeByLesson(handleCancelLesson),
+);
+export const setBookingState = defineCallable(
+  'setBookingState',
+  authorizeStaff,
+  serializeByLesson(handleSetBookingState),
+);
+export const finalizeBookings = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: 540 },
+  () => handleFinalizeBookings(createServerContext(app)),
 );
 
 export const rotateReaderToken = defineCallable(

@@ -13,7 +13,7 @@ export type BookingRefusal =
   | 'memberNotActive'
   | 'bookingOverlap';
 
-interface StaffBookingRequest {
+export interface StaffBookingRequest {
   lesson: Pick<Lesson, 'state' | 'startAt' | 'durationMin' | 'capacity' | 'bookedCount'>;
   memberStatus: MemberStatus;
   /** The member's other bookings that are not cancelled. */

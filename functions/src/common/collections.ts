@@ -5,6 +5,8 @@ import type { Centre } from '@varco/domain/accounts/centre';
 import type { Member } from '@varco/domain/accounts/member';
 import type { MemberSearchFields } from '@varco/domain/accounts/memberSearch';
 import type { User } from '@varco/domain/accounts/user';
+import type { Booking, BookingNotice } from '@varco/domain/lessons/booking';
+import type { Lesson } from '@varco/domain/lessons/lesson';
 import type {
   CollectionReference,
   DocumentSnapshot,
@@ -63,11 +65,33 @@ export interface ReaderTokenDocument {
   lastPolledAt: Timestamp | null;
 }
 
+interface LessonDocument extends Omit<Lesson, 'id' | 'startAt'> {
+  startAt: Timestamp;
+}
+
+interface BookingDocument extends Omit<
+  Booking,
+  'id' | 'createdAt' | 'startAt' | 'endAt' | 'notice'
+> {
+  createdAt: Timestamp;
+  startAt: Timestamp;
+  endAt: Timestamp;
+  notice: { kind: BookingNotice['kind']; previousStartAt: Timestamp; createdAt: Timestamp } | null;
+}
+
+/** Keyed by member id. Separate from the member, so that taking the lock notifies no listener. */
+interface MemberLockDocument {
+  lockedAt: Timestamp;
+}
+
 interface DocumentsByCollection {
+  bookings: BookingDocument;
   cardNumbers: CardNumberDocument;
   centres: Omit<Centre, 'id'>;
   credentials: CredentialDocument;
   devices: DeviceDocument;
+  lessons: LessonDocument;
+  memberLocks: MemberLockDocument;
   members: MemberDocument;
   presences: PresenceDocument;
   readers: Omit<Reader, 'id'>;

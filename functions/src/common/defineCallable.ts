@@ -11,6 +11,7 @@ import {
   HttpsError,
   onCall,
   type CallableFunction,
+  type CallableOptions,
   type FunctionsErrorCode,
 } from 'firebase-functions/v2/https';
 
@@ -50,8 +51,9 @@ export function defineCallable<Name extends CallableName, CallerType>(
     context: CallableContext<CallerType>,
     input: CallableInput<Name>,
   ) => Promise<CallableOutput<Name>>,
+  options: CallableOptions<unknown> = {},
 ): CallableFunction<unknown, Promise<CallableOutput<Name>>> {
-  return onCall<unknown, Promise<CallableOutput<Name>>>(async (request) => {
+  return onCall<unknown, Promise<CallableOutput<Name>>>(options, async (request) => {
     try {
       if (!request.auth) throw new RefusalError('unauthenticated', 'the request has no ID token');
       const context = createServerContext(getApp());

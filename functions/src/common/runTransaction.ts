@@ -1,15 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { CallableContext } from './context';
+import type { CallableContext, ServerContext } from './context';
 
-export interface TransactionContext extends CallableContext {
-  transaction: Transaction;
-}
+export type TransactionContext<Context = CallableContext> = Context & { transaction: Transaction };
+
+/** The context of a transaction that needs no caller, so a scheduled function can run it too. */
+export type ServerTransactionContext = TransactionContext<ServerContext>;
 
 /** Runs `applyChanges` atomically. Firestore calls it again after contention. */
-export function runTransaction<Result>(
-  context: CallableContext,
-  applyChanges: (context: TransactionContext) => Promise<Result>,
+export function runTransaction<Context extends ServerContext, Result>(
+  context: Context,
+  applyChanges: (context: TransactionContext<Context>) => Promise<Result>,
 ): Promise<Result> {
   return context.firestore.runTransaction((transaction) =>
     applyChanges({ ...context, transaction }),

@@ -4,6 +4,7 @@ import type { CallableInput } from '@varco/domain/callables';
 import { getCalendarDate } from '@varco/domain/common/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { readCentre } from '../centres/readCentre';
 import { getCollection, type UserDocument } from '../common/collections';
 import type { CallableContext, SignedInCaller } from '../common/context';
 import { hasErrorCode } from '../common/hasErrorCode';
@@ -27,13 +28,11 @@ async function fetchAccountEmail({ auth, caller }: Context): Promise<string> {
 }
 
 async function validateRegistration(
-  { firestore, now }: Context,
+  context: Context,
   { birthDate, centreId }: Input,
 ): Promise<void> {
-  const centre = (await getCollection(firestore, 'centres').doc(centreId).get()).data();
-  if (!centre) throw new RefusalError('notFound', `centreId=${centreId}: no such centre`);
-
-  const today = getCalendarDate(now, centre.timezone);
+  const centre = await readCentre(context, centreId);
+  const today = getCalendarDate(context.now, centre.timezone);
   const violation = findBirthDateViolation(birthDate, today);
   if (violation) throw new RefusalError('invalidInput', `birthDate: ${violation}, today=${today}`);
 }

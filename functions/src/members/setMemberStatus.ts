@@ -1,6 +1,7 @@
 import type { MemberStatus } from '@varco/domain/accounts/member';
 import type { CallableInput } from '@varco/domain/callables';
 
+import { cancelFutureBookings } from '../bookings/cancelFutureBookings';
 import type { CallableContext } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
 import { runTransaction } from '../common/runTransaction';
@@ -33,5 +34,7 @@ export async function handleSetMemberStatus(
     const activeDevice = devices.find((device) => device.state === 'active');
     if (activeDevice) setCredentialActive(context, activeDevice.deviceCode, status === 'active');
   });
+  // Runs on a repeat too, which completes a suspension that stopped after the transaction.
+  if (status === 'suspended') await cancelFutureBookings(callableContext, memberId);
   return null;
 }

@@ -4,6 +4,7 @@ import type { CallableInput } from '@varco/domain/callables';
 import { MINUTE_MS, SECOND_MS } from '@varco/domain/common/calendar';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
+import { recordAttendance } from '../bookings/attendance';
 import { getAccessibleData, getCollection, type DeviceDocument } from '../common/collections';
 import type { CallableContext } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
@@ -58,12 +59,14 @@ export async function handleUploadPresence(
     assertDeviceWasActive(await readDevice(context, packet.deviceCode), packet);
     await assertReaderExists(context, readerId);
 
+    const presenceTime = packet.ts * SECOND_MS;
+    if (result === 'granted') await recordAttendance(context, caller.userId, presenceTime);
     transaction.create(reference, {
       memberId: caller.userId,
       centreId: caller.centreId,
       deviceId: packet.deviceCode,
       readerId,
-      at: Timestamp.fromMillis(packet.ts * SECOND_MS),
+      at: Timestamp.fromMillis(presenceTime),
       result,
       method,
       syncedAt: FieldValue.serverTimestamp(),
