@@ -3,13 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { fontFamily, palette, spacingScale, textStyles } from '@/theme';
+import { fontFamily, palette, textStyles } from '@/theme';
 
 import { ActionButton } from './ActionButton';
-import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
-import { FeedbackPressable } from './FeedbackPressable';
-import { Icon } from './Icon';
+import { FieldTrigger } from './FieldTrigger';
 import type { SelectControlProps } from './SelectControlProps';
 
 interface SelectWheelProps<Value extends string> extends SelectControlProps<Value> {
@@ -44,17 +42,13 @@ export function SelectWheel<Value extends string>({
 
   return (
     <>
-      <FeedbackPressable
-        aria-label={label}
-        aria-valuetext={valueText}
+      <FieldTrigger
+        label={label}
+        valueText={valueText}
+        isPlaceholder={!selectedOption}
+        isExpanded={isActive}
         onPress={handleOpen}
-        style={styles.trigger}
-      >
-        <AppText color={selectedOption ? 'textPrimary' : 'textMuted'} style={styles.value}>
-          {valueText}
-        </AppText>
-        <Icon name="chevron-down" size={22} color="textMuted" />
-      </FeedbackPressable>
+      />
       <BottomSheet isVisible={isActive} title={label} onClose={() => onActiveChange(false)}>
         <Picker
           testID="select-wheel"
@@ -73,8 +67,6 @@ export function SelectWheel<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  trigger: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1, paddingHorizontal: spacingScale.xxs, paddingVertical: spacingScale.md },
   item: {
     color: palette.textPrimary,
     fontFamily: fontFamily.medium,

@@ -13,6 +13,8 @@ export const common = {
   tomorrow: 'Tomorrow',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  hourOf: '{{label}}, hour',
+  minuteOf: '{{label}}, minutes',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   clearSearch: 'Clear search',

@@ -15,6 +15,8 @@ export const common: typeof source = {
   tomorrow: 'Domani',
   previousMonth: 'Mese precedente',
   nextMonth: 'Mese successivo',
+  hourOf: '{{label}}, ore',
+  minuteOf: '{{label}}, minuti',
   showPassword: 'Mostra password',
   hidePassword: 'Nascondi password',
   clearSearch: 'Cancella ricerca',

@@ -1,6 +1,13 @@
 /** The rules that zod has no built-in issue for. The app has a message for each. */
 export type ValidationCode =
-  'invalidDate' | 'dateInFuture' | 'invalidTimezone' | 'invalidCardNumber';
+  | 'invalidDate'
+  | 'dateInFuture'
+  | 'invalidTimezone'
+  | 'invalidCardNumber'
+  | 'invalidInteger'
+  | 'invalidDecimal'
+  | 'tooManyFractionDigits'
+  | 'nonexistentTime';
 
 export interface ValidationParams {
   validationCode: ValidationCode;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacingScale } from '@/theme';
+
+import { AppText } from './AppText';
+import { FeedbackPressable } from './FeedbackPressable';
+import { Icon } from './Icon';
+
+interface FieldTriggerProps {
+  /** Read by screen readers; not drawn. */
+  label: string;
+  valueText: string;
+  isPlaceholder?: boolean;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+/** The content of a `FieldFrame` whose value is picked: it shows the value and opens the picker. */
+export function FieldTrigger({
+  label,
+  valueText,
+  isPlaceholder,
+  isExpanded,
+  onPress,
+}: FieldTriggerProps): ReactElement {
+  return (
+    <FeedbackPressable
+      aria-label={label}
+      aria-valuetext={valueText}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.trigger}
+    >
+      <AppText color={isPlaceholder ? 'textMuted' : 'textPrimary'} style={styles.value}>
+        {valueText}
+      </AppText>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="textMuted" />
+    </FeedbackPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1, paddingHorizontal: spacingScale.xxs, paddingVertical: spacingScale.md },
+});
