@@ -6,6 +6,7 @@ import {
   TEST_PASSWORD,
 } from '../seed/testLogins';
 import { startDevServer } from '../server/devServer';
+import { startFinalizeBookingsTimer } from './finalizeBookingsTimer';
 import { runScript, startProcess, waitForExit } from './processes';
 
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8081);
@@ -48,6 +49,7 @@ runScript(async () => {
     defaultPhoneHosts: { auth: getHost(2), firestore: getHost(3), functions: getHost(4) },
     allowedOrigins: [previewUrl, `http://${getHost(0)}`],
   });
+  startFinalizeBookingsTimer();
   printInstructions();
   return runMetro(devServerHost);
 });

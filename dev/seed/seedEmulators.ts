@@ -1,6 +1,7 @@
 import type { MemberFixture } from '../fixtures/memberFixture';
 import { seedAdditionalMembers } from './additionalMembers';
 import { seedCentres, type SeededCentres } from './centres';
+import { seedLessons } from './lessons';
 import { seedMembers } from './members';
 import { seedPresences } from './presences';
 import { seedReaders } from './readers';
@@ -11,7 +12,7 @@ export interface Seed {
   members: MemberFixture[];
 }
 
-/** Fills empty emulators through the functions' own handlers. */
+/** Fills empty emulators through the functions' own code. */
 export async function seedEmulators(now = Date.now()): Promise<Seed> {
   const centres = await seedCentres();
   const readers = await seedReaders(centres);
@@ -21,5 +22,14 @@ export async function seedEmulators(now = Date.now()): Promise<Seed> {
     seedAdditionalMembers(centres, now),
     seedPresences(seededMembers, readers, visits),
   ]);
+  await seedLessons({
+    centre: centres.aurora,
+    regularMemberId: seededMembers.regularMember.id,
+    regularMemberVisitTimes: visits.map((visit) => visit.at),
+    otherMemberIds: additionalMembers
+      .filter(({ centreId, status }) => centreId === centres.aurora.id && status === 'active')
+      .map((member) => member.id),
+    now,
+  });
   return { centres, members: [...seededMembers.members, ...additionalMembers] };
 }
