@@ -1,4 +1,4 @@
-import { addDays, getCalendarDate } from '@varco/domain/common/calendar';
+import { addDays, DAYS_PER_WEEK, getCalendarDate } from '@varco/domain/common/calendar';
 import type { CalendarDate, EpochMs } from '@varco/domain/common/fields';
 import type { TFunction } from 'i18next';
 import { DateTime } from 'luxon';
@@ -14,6 +14,12 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** Sat */
+  weekday: { weekday: 'short' },
+  /** 9 */
+  day: { day: 'numeric' },
+  /** 9 January */
+  dayLongMonth: { day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const TIME_STYLE: Intl.DateTimeFormatOptions = { hour: '2-digit', minute: '2-digit' };
@@ -26,6 +32,10 @@ export interface Formatter {
   formatRelativeDate: (value: CalendarDate | EpochMs) => string;
   /** "Yesterday, 18:12" */
   formatRelativeDateTime: (instant: EpochMs) => string;
+  /** "Sat 9 Jan 18:12", for use inside a sentence. */
+  formatDateTime: (instant: EpochMs) => string;
+  /** "11–17 January" or "28 Dec – 3 Jan", with the year if the week is wholly in another one. */
+  formatWeek: (weekStart: CalendarDate) => string;
 }
 
 interface FormatterOptions {
@@ -38,6 +48,10 @@ interface FormatterOptions {
 export function createFormatter({ t, locale, timezone, today }: FormatterOptions): Formatter {
   function toCalendarDate(value: CalendarDate | EpochMs): CalendarDate {
     return typeof value === 'number' ? getCalendarDate(value, timezone) : value;
+  }
+
+  function isCurrentYear(date: CalendarDate): boolean {
+    return date.slice(0, 4) === today.slice(0, 4);
   }
 
   const formatter: Formatter = {
@@ -56,12 +70,26 @@ export function createFormatter({ t, locale, timezone, today }: FormatterOptions
       if (date === today) return t('common.today');
       if (date === addDays(today, -1)) return t('common.yesterday');
       if (date === addDays(today, 1)) return t('common.tomorrow');
-      const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-      return formatter.formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'dayMonthYear');
+      return formatter.formatDate(date, isCurrentYear(date) ? 'weekdayDayMonth' : 'dayMonthYear');
     },
 
     formatRelativeDateTime: (instant) =>
       `${formatter.formatRelativeDate(instant)}, ${formatter.formatTime(instant)}`,
+
+    formatDateTime: (instant) =>
+      `${formatter.formatDate(instant, 'weekdayDayMonth')} ${formatter.formatTime(instant)}`,
+
+    formatWeek: (weekStart) => {
+      const { formatDate } = formatter;
+      const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
+      if (!isCurrentYear(weekStart) && !isCurrentYear(weekEnd)) {
+        return `${formatDate(weekStart, 'dayMonth')} – ${formatDate(weekEnd, 'dayMonthYear')}`;
+      }
+      const isSingleMonth = weekStart.slice(0, 7) === weekEnd.slice(0, 7);
+      return isSingleMonth
+        ? `${formatDate(weekStart, 'day')}–${formatDate(weekEnd, 'dayLongMonth')}`
+        : `${formatDate(weekStart, 'dayMonth')} – ${formatDate(weekEnd, 'dayMonth')}`;
+    },
   };
   return formatter;
 }

@@ -1,1 +1,60 @@
-export const lessons = {};
+export const lessons = {
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  weekDays: 'Days of the week',
+  hasBooking: 'You have a booking',
+  duration: '{{minutes}} min',
+  remainingCapacity_one: '{{count}} place free',
+  remainingCapacity_other: '{{count}} places free',
+  occupancy: 'Places taken: {{bookedCount}} of {{capacity}}',
+  filter: { label: 'Lessons to show', all: 'All lessons', booked: 'My bookings' },
+  status: {
+    booked: 'Booked',
+    started: 'Started',
+    ended: 'Finished',
+    cancelled: 'Cancelled',
+    attended: 'Attended',
+    noShow: 'Missed',
+  },
+  hint: {
+    cancelDeadline: 'Cancel until {{dateTime}}',
+    cancelWindowClosed: 'Can no longer be cancelled',
+    bookingNotOpen: 'Booking opens {{dateTime}}',
+    bookingOverlap: 'Clashes with {{title}} at {{time}}',
+    memberNotActive: 'Ask the front desk to reactivate your membership',
+  },
+  refusal: {
+    lessonFull: 'A place shows here as soon as someone cancels.',
+    cancelWindowClosed_one: 'You can cancel up to {{count}} hour before the start.',
+    cancelWindowClosed_other: 'You can cancel up to {{count}} hours before the start.',
+  },
+  book: {
+    label: 'Book',
+    accessibilityLabel: 'Book {{title}} at {{time}}',
+    success: 'You’re booked for {{title}}',
+  },
+  cancel: {
+    label: 'Cancel',
+    accessibilityLabel: 'Cancel {{title}} at {{time}}',
+    success: 'Booking cancelled',
+    dialogTitle: 'Cancel your booking?',
+    dialogMessage: 'Your place in {{title}}, {{dateTime}}, will be free for someone else.',
+    confirm: 'Cancel booking',
+    keep: 'Keep booking',
+  },
+  notice: {
+    cancelled: '{{title}}, {{previousDateTime}}, was cancelled by your centre.',
+    moved: '{{title}} was moved from {{previousDateTime}} to {{dateTime}}.',
+  },
+  emptyWeek: {
+    title: 'No lessons this week.',
+    message: 'Lessons show here as soon as your centre adds them.',
+  },
+  emptyDay: { title: 'No lessons on this day', message: 'Pick another day to see what’s on.' },
+  emptyBookings: {
+    title: 'No bookings this week',
+    message: 'The lessons you book show here.',
+    action: 'Browse lessons',
+  },
+  nextBooking: 'Your next lesson · today at {{time}}',
+};

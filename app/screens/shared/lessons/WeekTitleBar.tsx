@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { ScreenTitleBar } from '@/components/ScreenTitleBar';
+import { TextLink } from '@/components/TextLink';
+import type { WeekSelection } from '@/hooks/lessons/useWeekSelection';
+import { useFormatter } from '@/hooks/useFormatter';
+import { controlSize, spacingScale } from '@/theme';
+
+interface WeekTitleBarProps {
+  title: string;
+  selection: WeekSelection;
+  /** Placed after the previous and next week buttons. */
+  actions?: ReactNode;
+}
+
+export function WeekTitleBar({ title, selection, actions }: WeekTitleBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeek } = useFormatter();
+  const { today, selectedDate, weekStart, selectDate, shiftWeek } = selection;
+
+  return (
+    <View>
+      <View style={styles.weekRow}>
+        <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.week}>
+          {formatWeek(weekStart)}
+        </AppText>
+        {selectedDate !== today && (
+          <TextLink label={t('common.today')} onPress={() => selectDate(today)} />
+        )}
+      </View>
+      <ScreenTitleBar
+        title={title}
+        actions={
+          <View style={styles.actions}>
+            <IconButton
+              icon="chevron-left"
+              label={t('lessons.previousWeek')}
+              onPress={() => shiftWeek(-1)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('lessons.nextWeek')}
+              onPress={() => shiftWeek(1)}
+            />
+            {actions}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row extends over its neighbours to give the link a full touch target.
+  weekRow: {
+    zIndex: 1,
+    minHeight: controlSize.touchTarget,
+    marginTop: -spacingScale.md,
+    marginBottom: -spacingScale.md,
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.sm,
+  },
+  week: { flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: spacingScale.xs },
+});
