@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { MemberSearchScreen } from '@/app/screens/staff/members/MemberSearchScreen';
 import { RegistrationsScreen } from '@/app/screens/staff/registrations/RegistrationsScreen';
+import { TimetableScreen } from '@/app/screens/staff/timetable/TimetableScreen';
 
 import type { StaffTabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -17,6 +18,7 @@ export function StaffTabs(): ReactElement {
     >
       <Tabs.Screen name="Registrations" component={RegistrationsScreen} />
       <Tabs.Screen name="MemberSearch" getComponent={() => MemberSearchScreen} />
+      <Tabs.Screen name="Timetable" getComponent={() => TimetableScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,1 +1,56 @@
-export const timetable = {};
+export const timetable = {
+  addLesson: 'Add lesson',
+  occupancy: '{{bookedCount}}/{{capacity}} booked',
+  cancelled: 'Cancelled',
+  roomConflict: 'Room clash',
+  emptyWeekMessage: 'Add a lesson once and repeat it every week.',
+  emptyDayMessage: 'Add one, or pick another day.',
+  editor: {
+    createTitle: 'New lesson',
+    editTitle: 'Edit lesson',
+    duplicateTitle: 'Duplicate lesson',
+    add: 'Add to timetable',
+    saveChanges: 'Save changes',
+    bookedMembers_one: '{{count}} member has booked this lesson.',
+    bookedMembers_other: '{{count}} members have booked this lesson.',
+    pastStart: 'This time has passed, so members can’t book the lesson.',
+  },
+  fields: {
+    title: 'Title',
+    titleExample: 'For example, Pilates',
+    instructor: 'Instructor',
+    room: 'Room',
+    capacity: 'Places',
+    duration: 'Duration',
+    durationUnit: 'min',
+    date: 'Date',
+    time: 'Start time',
+  },
+  repeat: {
+    label: 'Repeat',
+    never: 'Doesn’t repeat',
+    weekly: 'For {{weekCount}} weeks',
+    summary: '{{weekCount}} lessons, one a week. The last is on {{lastDate}}.',
+  },
+  roomCheck: {
+    conflict: '{{room}} is already in use: {{title}}, {{date}} at {{time}}.',
+    otherConflicts_one: '{{count}} more lesson clashes too.',
+    otherConflicts_other: '{{count}} more lessons clash too.',
+    failed: 'Couldn’t check whether the room is free.',
+  },
+  confirm: {
+    affected_one: 'This affects {{count}} member',
+    affected_other: 'This affects {{count}} members',
+    moved: 'They stay booked and get a notice of the new time in Lessons.',
+    changed: 'They stay booked and see the new details in Lessons, without a notice.',
+    roomInUse: 'Share the room?',
+    saveAnyway: 'Save anyway',
+  },
+  result: {
+    created_one: '{{count}} lesson added',
+    created_other: '{{count}} lessons added',
+    updated: 'Lesson updated',
+    weekCountKept:
+      'An earlier attempt had already been saved, so the number of weeks couldn’t be changed. Your other changes are saved.',
+  },
+};

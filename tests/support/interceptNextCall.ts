@@ -1,13 +1,16 @@
 import { registerCleanup } from './cleanup';
 
 /** Answers the next request to `functionName` with `createResponse` instead of the emulator. */
-export function interceptNextCall(functionName: string, createResponse: () => Promise<Response>) {
+export function interceptNextCall(
+  functionName: string,
+  createResponse: (forwardRequest: () => Promise<Response>) => Promise<Response>,
+) {
   const sendRequest = globalThis.fetch;
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
     if (typeof url !== 'string' || !url.endsWith(`/${functionName}`))
       return sendRequest(url, options);
     fetchSpy.mockRestore();
-    return createResponse();
+    return createResponse(() => sendRequest(url, options));
   });
   registerCleanup(() => fetchSpy.mockRestore());
 }
