@@ -5,14 +5,17 @@ import { collection, orderBy, query, Timestamp, where } from 'firebase/firestore
 import type { FirebaseClients } from './firebaseClients';
 import { observeDocuments, type Observable } from './observables';
 
-/**
- * Observes the member's bookings of every state, earliest first, for lessons that start from
- * `startAt` and, if it is given, before `endAt`.
- */
+/** Bounds the start of a lesson. `endAt` is exclusive; without it there is no upper bound. */
+export interface StartRange {
+  startAt: EpochMs;
+  endAt?: EpochMs;
+}
+
+/** Observes the member's bookings of every state, earliest first. */
 export function observeMemberBookings(
   { firestore }: FirebaseClients,
   memberId: string,
-  { startAt, endAt }: { startAt: EpochMs; endAt?: EpochMs },
+  { startAt, endAt }: StartRange,
 ): Observable<Booking[]> {
   const filters = [
     where('memberId', '==', memberId),

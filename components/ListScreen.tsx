@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
@@ -8,7 +8,9 @@ interface ListScreenProps<Item>
   extends
     ScreenSlots,
     ScreenScrollOptions,
-    Omit<FlatListProps<Item>, 'onRefresh' | 'refreshing' | 'contentContainerStyle'> {}
+    Omit<FlatListProps<Item>, 'onRefresh' | 'refreshing' | 'contentContainerStyle'> {
+  ref?: Ref<FlatList<Item>>;
+}
 
 /**
  * A screen whose content is a virtualised list. Rows touch, as `ListGroupCell` requires; for

@@ -1,12 +1,15 @@
+import { DISMISSED_NOTICES } from '@/store/dismissedNotices';
+import { createPersistedStore, type PersistedStore } from '@/store/persistedStore';
 import { createRecordStore, type RecordStore, type RecordType } from '@/store/records/recordStore';
 
 import type { AppServices } from './AppServices';
 import { createPresenceRemote } from './records/presenceRemote';
 import { createSyncEngine, type SyncEngine } from './records/syncEngine';
 
-/** A signed-in member's own records and their sync. */
+/** A signed-in member's stores, and the sync of their records. */
 export interface MemberRuntime {
   recordStore: RecordStore;
+  dismissedNoticeStore: PersistedStore<string[]>;
   syncEngines: Record<RecordType, SyncEngine>;
   /** Returns the function that stops sync. */
   startSync: () => () => void;
@@ -17,6 +20,7 @@ export interface MemberRuntime {
 export function createMemberRuntime(services: AppServices, userId: string): MemberRuntime {
   const { firebase, keyValueStorage, networkMonitor } = services;
   const recordStore = createRecordStore(keyValueStorage, userId);
+  const dismissedNoticeStore = createPersistedStore(keyValueStorage, userId, DISMISSED_NOTICES);
   const syncEngines = {
     presences: createSyncEngine({
       collection: recordStore.collections.presences,
@@ -40,5 +44,5 @@ export function createMemberRuntime(services: AppServices, userId: string): Memb
     await Promise.all(collections.map((collection) => collection.clearSyncedData()));
   }
 
-  return { recordStore, syncEngines, startSync, clearSyncedData };
+  return { recordStore, dismissedNoticeStore, syncEngines, startSync, clearSyncedData };
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { BadgeScreen } from '@/app/screens/member/badge/BadgeScreen';
+import { LessonsScreen } from '@/app/screens/member/lessons/LessonsScreen';
 
 import type { HomeTabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export function HomeTabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Badge" component={BadgeScreen} />
+      <Tabs.Screen name="Lessons" getComponent={() => LessonsScreen} />
     </Tabs.Navigator>
   );
 }

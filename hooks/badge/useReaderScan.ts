@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { SECOND_MS } from '@varco/domain/common/calendar';
 import { useEffect, useState } from 'react';
 
 import { createReaderScanner, type ReaderScanner } from '@/services/reader/readerScanner';
@@ -7,17 +8,34 @@ import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
 
 /**
- * Scans while `isEnabled`, the screen is focused and the app is in the foreground. Every start
- * reads the Bluetooth status again, which picks up a change made in the system settings.
+ * Android refuses a sixth scan start within 30 s. Starts that navigation causes are at least this
+ * far apart, so they cannot reach that limit.
+ */
+export const BLUR_GRACE_PERIOD_MS = 8 * SECOND_MS;
+
+/**
+ * Scans while `isEnabled` and the app is in the foreground, from when the screen gains focus until
+ * `BLUR_GRACE_PERIOD_MS` after it loses it. Every start reads the Bluetooth status again, which
+ * picks up a change made in the system settings.
  */
 export function useReaderScan(isEnabled: boolean): ReaderScanner {
   const { readerTransport } = useServices();
   const [scanner] = useState(() => createReaderScanner(readerTransport));
+  const [isScanning, setIsScanning] = useState(false);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const shouldScan = isEnabled && isFocused && isForeground;
 
-  useEffect(() => (shouldScan ? scanner.startScan() : undefined), [scanner, shouldScan]);
+  // Without focus a running scan continues, but none starts.
+  const shouldScan = isEnabled && isForeground && (isFocused || isScanning);
+  if (shouldScan !== isScanning) setIsScanning(shouldScan);
+
+  useEffect(() => {
+    if (isFocused) return undefined;
+    const timer = setTimeout(() => setIsScanning(false), BLUR_GRACE_PERIOD_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused]);
+
+  useEffect(() => (isScanning ? scanner.startScan() : undefined), [scanner, isScanning]);
 
   return scanner;
 }

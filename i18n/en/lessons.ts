@@ -56,5 +56,6 @@ export const lessons = {
     message: 'The lessons you book show here.',
     action: 'Browse lessons',
   },
-  nextBooking: 'Your next lesson · today at {{time}}',
+  nextBooking: 'Your next lesson',
+  laterBooking: 'See your booking on {{date}}',
 };

@@ -61,5 +61,6 @@ export const lessons: typeof source = {
     message: 'Le lezioni che prenoti compaiono qui.',
     action: 'Scopri le lezioni',
   },
-  nextBooking: 'Prossima lezione · oggi alle {{time}}',
+  nextBooking: 'La tua prossima lezione',
+  laterBooking: 'Vai alla prenotazione di {{date}}',
 };

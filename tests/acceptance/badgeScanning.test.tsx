@@ -83,9 +83,8 @@ describe('the scan', () => {
     expect(activeScans.size).toBe(1);
   });
 
-  it('stops when another screen takes the focus', async () => {
-    await pressOpen();
-    await userEvent.press(await screen.findByText('See all'));
+  it('stops after the grace period when another tab takes the focus', async () => {
+    await userEvent.press(screen.getByRole('tab', { name: 'Lessons' }));
     await waitFor(() => expect(activeScans.size).toBe(0));
   });
 });

@@ -5,11 +5,14 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { RecentPresences } from '../presences/RecentPresences';
 import { BadgePanel } from './BadgePanel';
 import { BadgeTitleBar } from './BadgeTitleBar';
+import { NextBookingCard } from './NextBookingCard';
 
 export function BadgeScreen(): ReactElement {
   return (
     <ScrollScreen header={<BadgeTitleBar />}>
       <BadgePanel />
+      {/* Below the panel, so that its late arrival moves neither Open nor a reader row. */}
+      <NextBookingCard />
       <RecentPresences />
     </ScrollScreen>
   );
