@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 
-import type { Presence } from './presence';
 import { getCalendarDate } from '../common/calendar';
 import type { CalendarDate, EpochMs } from '../common/fields';
+import type { Presence } from './presence';
 
 /** A denied presence is kept for staff, but is not one of the member's visits. */
 export function isVisit(presence: Presence): boolean {
