@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
 import { useReducedMotion } from './useReducedMotion';
@@ -12,11 +12,16 @@ interface ModalTransition {
   isMounted: boolean;
 }
 
-export function useModalTransition(isVisible: boolean): ModalTransition {
+export function useModalTransition(isVisible: boolean, onExitEnd?: () => void): ModalTransition {
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
+
+  const handleExitEnd = useEffectEvent(() => {
+    setIsMounted(false);
+    onExitEnd?.();
+  });
 
   useEffect(() => {
     if (!isMounted) return undefined;
@@ -27,7 +32,7 @@ export function useModalTransition(isVisible: boolean): ModalTransition {
       useNativeDriver: true,
     });
     animation.start(({ finished }) => {
-      if (finished && !isVisible) setIsMounted(false);
+      if (finished && !isVisible) handleExitEnd();
     });
     return () => animation.stop();
   }, [isMotionReduced, isMounted, isVisible, progress]);

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { MemberRecordScreen } from '@/app/screens/staff/members/MemberRecordScreen';
+import { LessonRosterScreen } from '@/app/screens/staff/roster/LessonRosterScreen';
+import { StaffBookingScreen } from '@/app/screens/staff/roster/StaffBookingScreen';
 
 import { STACK_SCREEN_OPTIONS } from './navigationTheme';
 import type { StaffStackParams } from './routes';
@@ -14,6 +16,8 @@ export function StaffStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="StaffHome" component={StaffTabs} />
       <Stack.Screen name="MemberRecord" getComponent={() => MemberRecordScreen} />
+      <Stack.Screen name="LessonRoster" getComponent={() => LessonRosterScreen} />
+      <Stack.Screen name="StaffBooking" getComponent={() => StaffBookingScreen} />
     </Stack.Navigator>
   );
 }

@@ -36,6 +36,7 @@ export type StaffStackParams = {
   LessonEditor:
     { mode: 'create'; date: CalendarDate } | { mode: 'edit' | 'duplicate'; lesson: Lesson };
   LessonRoster: { lessonId: string };
+  StaffBooking: { lesson: Lesson };
 };
 
 type StackParams = AuthStackParams & ApplicantStackParams & MemberStackParams & StaffStackParams;

@@ -1,3 +1,56 @@
 import type { roster as source } from '../en/roster';
 
-export const roster: typeof source = {};
+export const roster: typeof source = {
+  title: 'Lezione',
+  schedule: '{{date}}, {{startTime}}–{{endTime}}',
+  occupancy_one: '{{count}} prenotato su {{capacity}}',
+  occupancy_other: '{{count}} prenotati su {{capacity}}',
+  attendedCount_one: '{{count}} presente',
+  attendedCount_other: '{{count}} presenti',
+  noShowCount_one: '{{count}} assente',
+  noShowCount_other: '{{count}} assenti',
+  state: { booked: 'Prenotato', attended: 'Presente', noShow: 'Assente' },
+  correctedByStaff: 'Dallo staff',
+  deletedMember: 'Account eliminato',
+  emptyTitle: 'Nessuna prenotazione',
+  emptyMessage: 'Chi prenota compare subito qui. Puoi anche aggiungere tu un iscritto.',
+  cancelledTitle: 'La lezione è annullata',
+  cancelledMessage: 'Per rimetterla in orario, duplicala dal menu in alto.',
+  notFoundTitle: 'Lezione non trovata',
+  notFoundMessage: 'Torna all’orario e scegline un’altra.',
+  lessonActions: 'Azioni per la lezione',
+  memberActions: 'Azioni per {{name}}',
+  edit: 'Modifica',
+  duplicate: 'Duplica',
+  booking: {
+    action: 'Aggiungi un iscritto',
+    success: 'Posto prenotato per {{name}}',
+    failure: 'Impossibile prenotare per {{name}}',
+    alreadyBooked: '{{name}} ha già un posto',
+    fullHint: 'Rimuovi qualcuno o modifica la lezione per aggiungere posti.',
+  },
+  correction: {
+    attended: { action: 'Segna come presente', success: 'Presenza registrata' },
+    noShow: { action: 'Segna come assente', success: 'Assenza registrata' },
+    booked: { action: 'Annulla la correzione', success: 'Correzione annullata' },
+  },
+  removal: {
+    action: 'Rimuovi dalla lezione',
+    title: 'Rimuovere la prenotazione?',
+    message: '{{name}} perderà il posto in questa lezione e non riceverà un avviso.',
+    confirm: 'Rimuovi',
+    success: 'Prenotazione rimossa',
+  },
+  cancellation: {
+    action: 'Annulla la lezione',
+    title: 'Annullare {{title}}?',
+    affectedMembers_zero: 'Nessuno l’ha prenotata.',
+    affectedMembers_one: '{{count}} iscritto perderà la prenotazione e vedrà un avviso nell’app.',
+    affectedMembers_other:
+      '{{count}} iscritti perderanno la prenotazione e vedranno un avviso nell’app.',
+    attendanceLoss: 'Le presenze registrate saranno cancellate.',
+    irreversible: 'L’operazione è definitiva.',
+    decline: 'Mantieni la lezione',
+    success: 'Lezione annullata',
+  },
+};

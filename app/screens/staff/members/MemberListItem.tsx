@@ -1,5 +1,5 @@
 import type { Member } from '@varco/domain/accounts/member';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListItem } from '@/components/ListItem';
@@ -10,11 +10,13 @@ import { MemberStatusChip } from './MemberStatusChip';
 
 interface MemberListItemProps {
   member: Member;
+  /** Replaces the status chip or the chevron. */
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
 /** Most members are active, so only the other statuses get a chip. */
-export function MemberListItem({ member, onPress }: MemberListItemProps): ReactElement {
+export function MemberListItem({ member, trailing, onPress }: MemberListItemProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { name, photoUrl, cardNumber, birthDate, status } = member;
@@ -29,8 +31,8 @@ export function MemberListItem({ member, onPress }: MemberListItemProps): ReactE
           : t('members.card', { cardNumber })
       }
       leading={<MemberPhoto name={name} photoUrl={photoUrl} />}
-      trailing={!isActive && <MemberStatusChip status={status} />}
-      hasChevron={isActive}
+      trailing={trailing ?? (!isActive && <MemberStatusChip status={status} />)}
+      hasChevron={isActive && !trailing}
       onPress={onPress}
     />
   );

@@ -13,11 +13,13 @@ import { palette, spacingScale } from '@/theme';
 import { MemberListItem } from './MemberListItem';
 import { MemberSearchEmptyView } from './MemberSearchEmptyView';
 
-interface MemberResultListProps {
+export interface MemberResultListProps {
   /** The title bar and the controls that set the criteria of `search`. */
   header: ReactNode;
   search: MemberSearch;
   onSelectMember: (member: Member) => void;
+  /** Draws the end of a row. Return null for the default. */
+  renderTrailing?: (member: Member) => ReactElement | null;
   /** Pass it while the user has a status filter on; an empty result then offers to remove it. */
   onClearStatus?: () => void;
 }
@@ -27,6 +29,7 @@ export function MemberResultList({
   header,
   search,
   onSelectMember,
+  renderTrailing,
   onClearStatus,
 }: MemberResultListProps): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +59,11 @@ export function MemberResultList({
         data={members}
         renderItem={({ item: member, index }) => (
           <ListGroupCell index={index} rowCount={members.length}>
-            <MemberListItem member={member} onPress={() => onSelectMember(member)} />
+            <MemberListItem
+              member={member}
+              trailing={renderTrailing?.(member)}
+              onPress={() => onSelectMember(member)}
+            />
           </ListGroupCell>
         )}
         keyboardDismissMode="on-drag"
