@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MemberRecordScreen } from '@/app/screens/staff/members/MemberRecordScreen';
 import { LessonRosterScreen } from '@/app/screens/staff/roster/LessonRosterScreen';
 import { StaffBookingScreen } from '@/app/screens/staff/roster/StaffBookingScreen';
+import { LessonEditorScreen } from '@/app/screens/staff/timetable/LessonEditorScreen';
 
 import { STACK_SCREEN_OPTIONS } from './navigationTheme';
 import type { StaffStackParams } from './routes';
@@ -18,6 +19,7 @@ export function StaffStack(): ReactElement {
       <Stack.Screen name="MemberRecord" getComponent={() => MemberRecordScreen} />
       <Stack.Screen name="LessonRoster" getComponent={() => LessonRosterScreen} />
       <Stack.Screen name="StaffBooking" getComponent={() => StaffBookingScreen} />
+      <Stack.Screen name="LessonEditor" getComponent={() => LessonEditorScreen} />
     </Stack.Navigator>
   );
 }
