@@ -19,8 +19,18 @@ const STAFF_CALLABLES = [
   'activateDevice',
   'createStaffAccount',
   'rotateReaderToken',
+  'createLessons',
+  'updateLesson',
+  'cancelTimetableLesson',
+  'setBookingState',
 ];
-const MEMBER_CALLABLES = ['registerMember', 'registerDevice', 'uploadPresence'];
+const MEMBER_CALLABLES = [
+  'registerMember',
+  'registerDevice',
+  'uploadPresence',
+  'bookLesson',
+  'cancelLesson',
+];
 const ALL_CALLABLES = Object.keys(callableSchemas);
 
 let centre;

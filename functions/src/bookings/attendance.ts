@@ -6,8 +6,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getCollection } from '../common/collections';
 import type { ServerContext } from '../common/context';
 import type { ServerTransactionContext } from '../common/runTransaction';
-import { readActiveBookings, writeBooking } from './bookingDocuments';
-import { queryMemberBookings } from './bookingQueries';
+import { writeBooking } from './bookingDocuments';
+import { buildMemberBookingsQuery, readMatchingBookings } from './bookingQueries';
 import { runWithMemberLocks } from './runWithMemberLocks';
 
 /** Returns `booking` in the state that its member's stored presences give it. */
@@ -40,13 +40,11 @@ export function recordAttendance(
   presenceTime: EpochMs,
 ): Promise<void> {
   return runWithMemberLocks(context, [memberId], async () => {
-    const matches = await queryMemberBookings(context, memberId, {
+    const query = buildMemberBookingsQuery(context, memberId, {
       minStartAt: presenceTime,
       maxStartAt: presenceTime + ATTENDANCE_WINDOW_MS,
     });
-    // Read again by id, because a cancellation or a correction does not take the member's lock.
-    const bookingIds = matches.map((booking) => booking.id);
-    for (const booking of await readActiveBookings(context, bookingIds)) {
+    for (const booking of await readMatchingBookings(context, query)) {
       const state = deriveBookingState(booking, [presenceTime], context.now);
       writeBooking(context, { ...booking, state });
     }

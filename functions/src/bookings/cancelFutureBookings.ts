@@ -1,27 +1,25 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { getCollection } from '../common/collections';
-import type { ServerContext } from '../common/context';
-import { runTransaction } from '../common/runTransaction';
-import { cancelBooking, parseActiveBookings, readActiveBooking } from './bookingDocuments';
+import type { ServerTransactionContext } from '../common/runTransaction';
+import { cancelBooking } from './bookingDocuments';
+import { readMatchingBookings } from './bookingQueries';
+import { runWithMemberLocks } from './runWithMemberLocks';
 
 /**
- * Cancels the member's bookings of lessons that have not started. Call it after committing a status
- * other than `active`, so that no booking can follow the query. A repeat cancels any that are left.
+ * Cancels the member's bookings of lessons that have not started. Reads and then writes, so call it
+ * after the transaction's other reads and before its writes.
  */
-export async function cancelFutureBookings(
-  serverContext: ServerContext,
+export function cancelFutureBookings(
+  context: ServerTransactionContext,
   memberId: string,
 ): Promise<void> {
-  const { firestore, now } = serverContext;
-  const snapshot = await getCollection(firestore, 'bookings')
+  const query = getCollection(context.firestore, 'bookings')
     .where('memberId', '==', memberId)
-    .where('startAt', '>', Timestamp.fromMillis(now))
-    .get();
-  for (const { id } of parseActiveBookings(snapshot.docs)) {
-    await runTransaction(serverContext, async (context) => {
-      const booking = await readActiveBooking(context, id);
-      if (booking && booking.startAt > now) cancelBooking(context, booking);
-    });
-  }
+    .where('startAt', '>', Timestamp.fromMillis(context.now));
+  return runWithMemberLocks(context, [memberId], async () => {
+    for (const booking of await readMatchingBookings(context, query)) {
+      cancelBooking(context, booking);
+    }
+  });
 }

@@ -9,7 +9,7 @@ import { RefusalError } from '../common/RefusalError';
 import type { TransactionContext } from '../common/runTransaction';
 import { resolveAttendance } from './attendance';
 import { addBooking } from './bookingDocuments';
-import { queryMemberBookings } from './bookingQueries';
+import { buildMemberBookingsQuery, queryActiveBookings } from './bookingQueries';
 import { runWithMemberLocks } from './runWithMemberLocks';
 
 type BookingRule = (request: StaffBookingRequest) => BookingRefusal | null;
@@ -68,10 +68,11 @@ export async function createBooking(
   assertBookable(lesson.id, { ...request, bookedIntervals: [] }, findRefusal);
 
   await runWithMemberLocks(context, [booking.memberId], async () => {
-    const bookedIntervals = await queryMemberBookings(context, booking.memberId, {
+    const query = buildMemberBookingsQuery(context, booking.memberId, {
       minStartAt: booking.startAt - MAX_DURATION_MIN * MINUTE_MS,
       maxStartAt: booking.endAt,
     });
+    const bookedIntervals = await queryActiveBookings(query);
     assertBookable(lesson.id, { ...request, bookedIntervals }, findRefusal);
     addBooking(context, await resolveAttendance(context, booking));
   });

@@ -4,9 +4,10 @@ import { getCollection } from '../common/collections';
 import type { ServerTransactionContext } from '../common/runTransaction';
 
 /**
- * Serializes the transactions that add or move a member's bookings, or add a granted presence: each
- * reads and writes that member's lock document. `applyChanges` can therefore query those bookings
- * and presences outside the transaction, where a query locks nothing that other members need.
+ * Serializes the transactions that add or move a member's bookings, add a granted presence, or
+ * suspend the member: each reads and writes that member's lock document. `applyChanges` can
+ * therefore query the member's bookings and presences outside the transaction, where a query locks
+ * nothing that other members need.
  */
 export async function runWithMemberLocks(
   { firestore, transaction }: ServerTransactionContext,

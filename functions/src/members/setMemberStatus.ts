@@ -22,19 +22,19 @@ export async function handleSetMemberStatus(
 ): Promise<null> {
   await runTransaction(callableContext, async (context) => {
     const { memberReference, member, devices } = await readMemberWithDevices(context, memberId);
-    if (member.status === status) return;
-    if (ALLOWED_TRANSITIONS[member.status] !== status) {
+    const isRepeat = member.status === status;
+    if (!isRepeat && ALLOWED_TRANSITIONS[member.status] !== status) {
       throw new RefusalError(
         'invalidStatusTransition',
         `memberId=${memberId}: status cannot change from ${member.status} to ${status}`,
       );
     }
+    if (status === 'suspended') await cancelFutureBookings(context, memberId);
+    if (isRepeat) return;
 
     context.transaction.update(memberReference, { status });
     const activeDevice = devices.find((device) => device.state === 'active');
     if (activeDevice) setCredentialActive(context, activeDevice.deviceCode, status === 'active');
   });
-  // Runs on a repeat too, which completes a suspension that stopped after the transaction.
-  if (status === 'suspended') await cancelFutureBookings(callableContext, memberId);
   return null;
 }
