@@ -29,3 +29,13 @@ describe('createFormatter', () => {
     expect(createRomeFormatter('it').formatNumber(93.5)).toBe('93,5');
   });
 });
+
+describe('formatWeek', () => {
+  it.each([
+    ['2027-01-11', '11–17 January'],
+    ['2026-12-28', '28 Dec – 3 Jan'],
+    ['2026-12-21', '21 Dec – 27 Dec 2026'],
+  ])('formats the week of %s as %s', (weekStart, expected) => {
+    expect(createRomeFormatter('en').formatWeek(weekStart)).toBe(expected);
+  });
+});

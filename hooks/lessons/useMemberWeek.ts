@@ -26,7 +26,7 @@ interface MemberWeek {
   /** Undefined until both the lessons and the bookings of the week have loaded. */
   entries: LessonEntry[] | undefined;
   currentBookings: Booking[];
-  /** The day of the member's first booking after this week. */
+  /** The day of the member's first upcoming booking after this week. */
   laterBookingDate: CalendarDate | undefined;
   error: unknown;
   retryQueries: () => void;
@@ -44,7 +44,7 @@ export function useMemberWeek(weekStart: CalendarDate): MemberWeek {
   const currentBookings = currentBookingsQuery.data ?? [];
   const earlierBookings = currentBookings.filter(({ startAt }) => startAt < week.startAt);
   const laterBookings = currentBookings.filter(({ startAt }) => startAt >= week.endAt);
-  const laterBooking = laterBookings.find(({ state }) => state === 'booked');
+  const laterBooking = laterBookings.find(({ state, endAt }) => state === 'booked' && endAt > now);
   const failedQueries = [lessonsQuery, weekBookingsQuery, currentBookingsQuery].filter(
     ({ error }) => error !== null,
   );

@@ -1,0 +1,33 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { HOUR_MS } from '@varco/domain/common/calendar';
+
+import { createCentreFixture } from '@/dev/fixtures/centreFixture';
+import { createLessonFixture } from '@/dev/fixtures/lessonFixture';
+import { createMemberFixture } from '@/dev/fixtures/memberFixture';
+
+import { launchPhone } from '../steps/commonSteps';
+
+/** Returns a timezone in which the hour is now 12, so that the next hours belong to today. */
+function getNoonTimezone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
+}
+
+/** Creates an active member and a Pilates lesson for 10, by default today in 4 hours. */
+export async function createMemberLessonScenario(lessonOptions = {}) {
+  const centre = await createCentreFixture({ timezone: getNoonTimezone() });
+  const member = await createMemberFixture(centre);
+  const startAt = Date.now() + 4 * HOUR_MS;
+  const lesson = await createLessonFixture(centre, { startAt, ...lessonOptions });
+  return { centre, member, lesson };
+}
+
+export async function selectTab(name) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function launchLessons(member) {
+  const phone = await launchPhone({ account: member });
+  await selectTab('Lessons');
+  return phone;
+}
