@@ -65,7 +65,9 @@ it('reads only the lessons and bookings of the weeks that a member opens', async
 
   const previousLessonId = buildMondayLesson(-1).id;
   expect(reads.listDocumentIds('lessons')).toEqual([currentLesson.id, previousLessonId]);
-  expect(reads.listDocumentIds('bookings')).toEqual([getBookingId(previousLessonId, member.userId)]);
+  expect(reads.listDocumentIds('bookings')).toEqual([
+    getBookingId(previousLessonId, member.userId),
+  ]);
 });
 
 it('reads only the lessons of the weeks that the staff open', async () => {
