@@ -1,5 +1,4 @@
-import { DateTime } from 'luxon';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,29 +24,20 @@ function formatTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function listHourOptions(locale: string): SelectOption<string>[] {
-  return Array.from({ length: HOURS_PER_DAY }, (_, hour) => ({
-    value: formatTwoDigits(hour),
-    label: DateTime.fromObject({ hour }, { zone: 'utc', locale }).toLocaleString({
-      hour: '2-digit',
-    }),
-  }));
+function createOption(value: string): SelectOption<string> {
+  return { value, label: value };
 }
 
-/** Includes `selectedMinute` even if it is not a multiple of `MINUTE_STEP`. */
-function listMinuteOptions(selectedMinute: string): SelectOption<string>[] {
-  const minutes = Array.from({ length: MINUTES_PER_HOUR / MINUTE_STEP }, (_, index) =>
-    formatTwoDigits(index * MINUTE_STEP),
-  );
-  return [...new Set([...minutes, selectedMinute])]
-    .sort()
-    .map((minute) => ({ value: minute, label: minute }));
-}
+const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => formatTwoDigits(hour));
+const MINUTES = Array.from({ length: MINUTES_PER_HOUR / MINUTE_STEP }, (_, index) =>
+  formatTwoDigits(index * MINUTE_STEP),
+);
 
 export function TimeField({ label, error, style, value, onChange }: TimeFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const hourOptions = useMemo(() => listHourOptions(i18n.language), [i18n.language]);
+  const { t } = useTranslation();
   const [hour = '', minute = ''] = value.split(':');
+  // A stored minute need not be a multiple of `MINUTE_STEP`.
+  const minutes = [...new Set([...MINUTES, minute])].sort();
   const partProps = {
     isLabelHidden: true,
     isInvalid: Boolean(error),
@@ -64,7 +54,7 @@ export function TimeField({ label, error, style, value, onChange }: TimeFieldPro
         <SelectField
           {...partProps}
           label={t('common.hourOf', { label })}
-          options={hourOptions}
+          options={HOURS.map(createOption)}
           value={hour}
           onChange={(nextHour) => onChange(`${nextHour}:${minute}`)}
         />
@@ -74,7 +64,7 @@ export function TimeField({ label, error, style, value, onChange }: TimeFieldPro
         <SelectField
           {...partProps}
           label={t('common.minuteOf', { label })}
-          options={listMinuteOptions(minute)}
+          options={minutes.map(createOption)}
           value={minute}
           onChange={(nextMinute) => onChange(`${hour}:${nextMinute}`)}
         />

@@ -8,7 +8,7 @@ import {
   type LessonDraft,
   type LessonFormValues,
 } from '@varco/domain/lessons/lessonForm';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -45,6 +45,7 @@ export function useLessonEditor(
   const createLessons = useLessonCreation();
   const confirmSave = useSaveConfirmation(editedLesson);
   const [savedDate, setSavedDate] = useState<CalendarDate | null>(null);
+  const hasSentUpdate = useRef(false);
 
   const form = useSchemaForm(
     createLessonFormSchema(timezone, editedLesson?.startAt),
@@ -72,6 +73,7 @@ export function useLessonEditor(
 
   async function writeDraft(draft: LessonDraft): Promise<void> {
     if (editedLesson) {
+      hasSentUpdate.current = true;
       await updateLesson(firebase, editedLesson.id, draft);
       showToast({ tone: 'success', title: t('timetable.result.updated') });
       return;
@@ -82,8 +84,17 @@ export function useLessonEditor(
     else showToast({ tone: 'warning', title, message: t('timetable.result.weekCountKept') });
   }
 
+  function showCapacityError(): void {
+    const message = t('errors.capacityBelowBookedCount');
+    form.setError('capacity', { message }, { shouldFocus: true });
+    // The message under the last row can be outside the viewport of a small phone.
+    showToast({ tone: 'danger', title: t('timetable.result.capacityTooLow') });
+  }
+
   async function saveDraft(draft: LessonDraft): Promise<void> {
-    if (editedLesson && !isDirty) return navigation.goBack();
+    // A failed update may have reached the server, so after one even the initial values are sent.
+    if (editedLesson && !isDirty && !hasSentUpdate.current) return navigation.goBack();
+    if (editedLesson && draft.capacity < editedLesson.bookedCount) return showCapacityError();
     const roomWarning = await roomCheck.refreshWarning();
     // The form can be discarded while the room is being checked.
     if (!navigation.isFocused() || !(await confirmSave(draft, roomWarning))) return;
@@ -92,11 +103,7 @@ export function useLessonEditor(
       setSavedDate(getCalendarDate(draft.startAt, timezone));
     } catch (error) {
       if (getFailureReason(error) !== 'capacityBelowBookedCount') throw error;
-      form.setError(
-        'capacity',
-        { message: t('errors.capacityBelowBookedCount') },
-        { shouldFocus: true },
-      );
+      showCapacityError();
     }
   }
 

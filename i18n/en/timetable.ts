@@ -50,6 +50,7 @@ export const timetable = {
     created_one: '{{count}} lesson added',
     created_other: '{{count}} lessons added',
     updated: 'Lesson updated',
+    capacityTooLow: 'Not enough places for those who have booked',
     weekCountKept:
       'An earlier attempt had already been saved, so the number of weeks couldn’t be changed. Your other changes are saved.',
   },

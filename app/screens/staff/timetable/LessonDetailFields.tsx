@@ -4,13 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from '@/components/FormTextField';
 import type { LessonForm } from '@/hooks/timetable/useLessonEditor';
+import type { RoomCheck } from '@/hooks/timetable/useRoomCheck';
 import { spacingScale } from '@/theme';
+
+import { RoomCheckBanner } from './RoomCheckBanner';
 
 interface LessonDetailFieldsProps {
   form: LessonForm;
+  roomCheck: RoomCheck;
 }
 
-export function LessonDetailFields({ form }: LessonDetailFieldsProps): ReactElement {
+export function LessonDetailFields({ form, roomCheck }: LessonDetailFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = form;
   const textProps = {
@@ -30,11 +34,12 @@ export function LessonDetailFields({ form }: LessonDetailFieldsProps): ReactElem
     <>
       <FormTextField
         {...textProps}
-        name="title"
-        label={t('timetable.fields.title')}
-        placeholder={t('timetable.fields.titleExample')}
+        name="room"
+        label={t('timetable.fields.room')}
+        icon="map-marker-outline"
         onSubmitEditing={() => setFocus('instructor')}
       />
+      <RoomCheckBanner {...roomCheck} />
       <FormTextField
         {...textProps}
         name="instructor"
@@ -42,13 +47,6 @@ export function LessonDetailFields({ form }: LessonDetailFieldsProps): ReactElem
         icon="account-outline"
         autoCapitalize="words"
         autoCorrect={false}
-        onSubmitEditing={() => setFocus('room')}
-      />
-      <FormTextField
-        {...textProps}
-        name="room"
-        label={t('timetable.fields.room')}
-        icon="map-marker-outline"
         onSubmitEditing={() => setFocus('capacity')}
       />
       <View style={styles.row}>

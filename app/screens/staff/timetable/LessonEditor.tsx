@@ -3,8 +3,10 @@ import type { Lesson } from '@varco/domain/lessons/lesson';
 import type { LessonFormValues } from '@varco/domain/lessons/lessonForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SubmitButton } from '@/app/screens/shared/SubmitButton';
+import { FormTextField } from '@/components/FormTextField';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -12,7 +14,6 @@ import { useLessonEditor } from '@/hooks/timetable/useLessonEditor';
 
 import { LessonDetailFields } from './LessonDetailFields';
 import { LessonStartFields } from './LessonStartFields';
-import { RoomCheckBanner } from './RoomCheckBanner';
 import { WeeklyRepeatField } from './WeeklyRepeatField';
 
 interface LessonEditorProps {
@@ -37,6 +38,7 @@ export function LessonEditor({
     <ScrollScreen
       header={<ScreenTitleBar title={title} onBack={() => navigation.goBack()} />}
       footer={<SubmitButton label={submitLabel} submission={submission} />}
+      contentStyle={submission.isSubmitting && styles.locked}
     >
       {bookedCount > 0 && (
         <NoticeBanner
@@ -45,10 +47,22 @@ export function LessonEditor({
           message={t('timetable.editor.bookedMembers', { count: bookedCount })}
         />
       )}
-      <LessonDetailFields form={form} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('timetable.fields.title')}
+        placeholder={t('timetable.fields.titleExample')}
+        autoComplete="off"
+        returnKeyType="done"
+      />
       <LessonStartFields control={form.control} />
-      <RoomCheckBanner {...roomCheck} />
       {!editedLesson && <WeeklyRepeatField control={form.control} />}
+      <LessonDetailFields form={form} roomCheck={roomCheck} />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A change made while the request is in flight would not be saved.
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+});
