@@ -8,7 +8,7 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { launchPhone } from '../steps/commonSteps';
 
 /** Returns a timezone in which the hour is now 12, so that the next hours belong to today. */
-function getNoonTimezone() {
+export function getNoonTimezone() {
   const hoursBehindUtc = new Date().getUTCHours() - 12;
   return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
 }
