@@ -11,7 +11,7 @@ export const roster = {
   correctedByStaff: 'Set by staff',
   deletedMember: 'Deleted account',
   emptyTitle: 'No bookings',
-  emptyMessage: 'Members appear here as they book. You can also book one in yourself.',
+  emptyMessage: 'Members appear here as they book.',
   cancelledTitle: 'This lesson is cancelled',
   cancelledMessage: 'To put it back on the timetable, duplicate it from the menu above.',
   notFoundTitle: 'Lesson not found',

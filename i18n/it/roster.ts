@@ -13,7 +13,7 @@ export const roster: typeof source = {
   correctedByStaff: 'Dallo staff',
   deletedMember: 'Account eliminato',
   emptyTitle: 'Nessuna prenotazione',
-  emptyMessage: 'Chi prenota compare subito qui. Puoi anche aggiungere tu un iscritto.',
+  emptyMessage: 'Chi prenota compare subito qui.',
   cancelledTitle: 'La lezione è annullata',
   cancelledMessage: 'Per rimetterla in orario, duplicala dal menu in alto.',
   notFoundTitle: 'Lezione non trovata',

@@ -29,6 +29,8 @@ export function LessonRosterScreen({
   const now = useNow(MINUTE_MS);
   const { lesson, entries, isEmpty, attendedCount, noShowCount, error, retryQuery } =
     useLessonRoster(route.params.lessonId);
+  // The picker needs the bookings, to tell which members already have one.
+  const isRosterLoaded = isEmpty || entries.length > 0;
 
   return (
     <ListScreen
@@ -45,7 +47,8 @@ export function LessonRosterScreen({
         </>
       }
       footer={
-        lesson?.state === 'scheduled' && (
+        lesson?.state === 'scheduled' &&
+        isRosterLoaded && (
           <StaffBookingButton
             lesson={lesson}
             onPress={() => navigation.navigate('StaffBooking', { lesson })}
