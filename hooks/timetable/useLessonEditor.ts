@@ -42,7 +42,7 @@ export function useLessonEditor(
   const navigation = useNavigation();
   const { firebase } = useServices();
   const { timezone } = useSession().centre;
-  const createLessons = useLessonCreation();
+  const { sendDraft, isFromEarlierAttempt } = useLessonCreation();
   const confirmSave = useSaveConfirmation(editedLesson);
   const [savedDate, setSavedDate] = useState<CalendarDate | null>(null);
   const hasSentUpdate = useRef(false);
@@ -60,7 +60,11 @@ export function useLessonEditor(
     () => listFormIntervals({ date, time, durationMin, weekCount }, timezone),
     [date, time, durationMin, weekCount, timezone],
   );
-  const roomCheck = useRoomCheck(room, intervals, editedLesson?.id);
+  const roomCheck = useRoomCheck(
+    room,
+    intervals,
+    (lesson) => lesson.id === editedLesson?.id || isFromEarlierAttempt(lesson),
+  );
 
   // Navigation waits for the render that releases the guard.
   useDiscardGuard(isDirty && savedDate === null);
@@ -78,7 +82,7 @@ export function useLessonEditor(
       showToast({ tone: 'success', title: t('timetable.result.updated') });
       return;
     }
-    const count = await createLessons(draft);
+    const count = await sendDraft(draft);
     const title = t('timetable.result.created', { count });
     if (count === draft.weekCount) showToast({ tone: 'success', title });
     else showToast({ tone: 'warning', title, message: t('timetable.result.weekCountKept') });

@@ -17,10 +17,11 @@ export interface RoomCheck {
   refreshWarning: () => Promise<string | null>;
 }
 
+/** `isOwnLesson` selects the lessons that the form itself writes, which are not conflicts. */
 export function useRoomCheck(
   room: string,
   intervals: TimeInterval[],
-  lessonId?: string,
+  isOwnLesson: (lesson: Lesson) => boolean,
 ): RoomCheck {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
@@ -36,7 +37,8 @@ export function useRoomCheck(
   });
 
   function formatWarning(lessons: Lesson[] = []): string | null {
-    const [conflict, ...otherConflicts] = findRoomConflicts(lessons, { room, intervals, lessonId });
+    const otherLessons = lessons.filter((lesson) => !isOwnLesson(lesson));
+    const [conflict, ...otherConflicts] = findRoomConflicts(otherLessons, { room, intervals });
     if (!conflict) return null;
     const warning = t('timetable.roomCheck.conflict', {
       room: conflict.room,

@@ -125,3 +125,12 @@ export function listFormIntervals(
     getLessonInterval({ startAt, durationMin }),
   );
 }
+
+/** Returns whether `lesson` equals one of the lessons that `draft` creates. */
+export function isDraftOccurrence(lesson: Lesson, draft: LessonDraft, timezone: string): boolean {
+  const sharedFields = ['title', 'durationMin', 'room', 'instructor', 'capacity'] as const;
+  return (
+    sharedFields.every((name) => lesson[name] === draft[name]) &&
+    listWeeklyStarts(draft.startAt, draft.weekCount, timezone).includes(lesson.startAt)
+  );
+}
