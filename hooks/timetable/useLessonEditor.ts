@@ -91,8 +91,6 @@ export function useLessonEditor(
   function showCapacityError(): void {
     const message = t('errors.capacityBelowBookedCount');
     form.setError('capacity', { message }, { shouldFocus: true });
-    // The message under the last row can be outside the viewport of a small phone.
-    showToast({ tone: 'danger', title: t('timetable.result.capacityTooLow') });
   }
 
   async function saveDraft(draft: LessonDraft): Promise<void> {

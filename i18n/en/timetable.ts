@@ -50,7 +50,6 @@ export const timetable = {
     created_one: '{{count}} lesson added',
     created_other: '{{count}} lessons added',
     updated: 'Lesson updated',
-    capacityTooLow: 'Not enough places for those who have booked',
     weekCountKept:
       'An earlier attempt had already been saved, so the number of weeks couldn’t be changed. Your other changes are saved.',
   },

@@ -52,7 +52,6 @@ export const timetable: typeof source = {
     created_one: '{{count}} lezione aggiunta',
     created_other: '{{count}} lezioni aggiunte',
     updated: 'Lezione aggiornata',
-    capacityTooLow: 'I posti non bastano per chi ha già prenotato',
     weekCountKept:
       'Un tentativo precedente era già stato salvato, quindi il numero di settimane non è cambiato. Le altre modifiche sono salvate.',
   },
