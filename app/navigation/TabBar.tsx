@@ -16,9 +16,12 @@ type TabName = keyof HomeTabParams | keyof StaffTabParams;
 const TABS: Record<TabName, { icon: IconName; labelKey: ParseKeys }> = {
   Badge: { icon: 'contactless-payment-circle', labelKey: 'navigation.badge' },
   Lessons: { icon: 'calendar-month', labelKey: 'navigation.lessons' },
+  Training: { icon: 'dumbbell', labelKey: 'navigation.training' },
+  Progress: { icon: 'chart-line', labelKey: 'navigation.progress' },
   Registrations: { icon: 'account-clock-outline', labelKey: 'navigation.registrations' },
   MemberSearch: { icon: 'account-group', labelKey: 'navigation.members' },
   Timetable: { icon: 'calendar-month', labelKey: 'navigation.timetable' },
+  Programmes: { icon: 'clipboard-text-outline', labelKey: 'navigation.programmes' },
 };
 
 /** Sizes each tab by its label. The default bar's equal widths truncate labels on a narrow phone. */

@@ -17,17 +17,23 @@ export type ApplicantStackParams = {
 export type HomeTabParams = {
   Badge: undefined;
   Lessons: { date: CalendarDate } | undefined;
+  Training: undefined;
+  Progress: undefined;
 };
 
 export type MemberStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   PresenceHistory: undefined;
+  ExerciseDetail: { exerciseId: string };
+  DiaryHistory: undefined;
+  DiarySummary: { entryId: string; isNew?: boolean };
 };
 
 export type StaffTabParams = {
   Registrations: undefined;
   MemberSearch: undefined;
   Timetable: { date: CalendarDate } | undefined;
+  Programmes: undefined;
 };
 
 export type StaffStackParams = {
@@ -36,6 +42,7 @@ export type StaffStackParams = {
   LessonEditor:
     { mode: 'create'; date: CalendarDate } | { mode: 'edit' | 'duplicate'; lesson: Lesson };
   LessonRoster: { lessonId: string };
+  ExerciseLibrary: undefined;
   StaffBooking: { lesson: Lesson };
 };
 

@@ -3,8 +3,14 @@ import type { z } from 'zod';
 import { accessCallables } from './access/accessCallables';
 import { accountCallables } from './accounts/accountCallables';
 import { lessonCallables } from './lessons/lessonCallables';
+import { trainingCallables } from './training/trainingCallables';
 
-const schemasByName = { ...accountCallables, ...accessCallables, ...lessonCallables };
+const schemasByName = {
+  ...accountCallables,
+  ...accessCallables,
+  ...lessonCallables,
+  ...trainingCallables,
+};
 type SchemasByName = typeof schemasByName;
 
 export type CallableName = keyof SchemasByName;

@@ -3,7 +3,10 @@ import type { navigation as source } from '../en/navigation';
 export const navigation: typeof source = {
   badge: 'Badge',
   lessons: 'Lezioni',
+  training: 'Allenamento',
+  progress: 'Progressi',
   registrations: 'Richieste',
   members: 'Iscritti',
   timetable: 'Orario',
+  programmes: 'Schede',
 };

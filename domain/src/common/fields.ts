@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_SHORT_TEXT_LENGTH = 80;
+export const MAX_LONG_TEXT_LENGTH = 2000;
 const MAX_EMAIL_LENGTH = 254;
 
 /** Excludes `/` and Firestore's reserved `__…__` form, so an id addresses exactly one document. */
@@ -12,6 +13,9 @@ export const shortTextSchema = z
   .overwrite((text) => text.replace(/\s+/g, ' ').trim())
   .min(1)
   .max(MAX_SHORT_TEXT_LENGTH);
+
+/** An optional multi-line text: a note or cues. */
+export const longTextSchema = z.string().trim().max(MAX_LONG_TEXT_LENGTH);
 
 export const emailSchema = z
   .string()

@@ -1,0 +1,3 @@
+import type { progress as source } from '../en/progress';
+
+export const progress: typeof source = {};

@@ -1,0 +1,3 @@
+import type { training as source } from '../en/training';
+
+export const training: typeof source = {};
