@@ -1,0 +1,93 @@
+import { programmeSchema, type Programme } from '@varco/domain/training/programme';
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Query,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+
+import { awaitResponse } from './awaitResponse';
+import { fetchDocuments, parseDocuments } from './documents';
+import type { FirebaseClients } from './firebaseClients';
+import { createMemberLoader } from './memberLoader';
+import { observeDocuments, type Observable } from './observables';
+
+export const PROGRAMME_PAGE_SIZE = 20;
+
+export interface ProgrammeCriteria {
+  centreId: string;
+  isActive: boolean;
+  /** Omit it to include every member. */
+  memberId?: string;
+}
+
+export interface ProgrammeRow {
+  programme: Programme;
+  memberName: string;
+}
+
+export type ProgrammeCursor = QueryDocumentSnapshot | null;
+
+interface ProgrammePage {
+  rows: ProgrammeRow[];
+  /** Null after the last page. */
+  nextCursor: ProgrammeCursor;
+}
+
+function buildProgrammeQuery(
+  { firestore }: FirebaseClients,
+  { centreId, isActive, memberId }: ProgrammeCriteria,
+): Query {
+  const constraints = [where('centreId', '==', centreId), where('active', '==', isActive)];
+  if (memberId) constraints.push(where('memberId', '==', memberId));
+  return query(collection(firestore, 'programmes'), ...constraints);
+}
+
+/** Emits null while the member has no active programme. */
+export function observeActiveProgramme(
+  firebase: FirebaseClients,
+  centreId: string,
+  memberId: string,
+): Observable<Programme | null> {
+  const activeQuery = buildProgrammeQuery(firebase, { centreId, memberId, isActive: true });
+  const startListener = observeDocuments(activeQuery, programmeSchema);
+  return ({ onData, onError }) =>
+    startListener({ onData: ([programme]) => onData(programme ?? null), onError });
+}
+
+export async function fetchActiveProgramme(
+  firebase: FirebaseClients,
+  centreId: string,
+  memberId: string,
+): Promise<Programme | null> {
+  const activeQuery = buildProgrammeQuery(firebase, { centreId, memberId, isActive: true });
+  const [programme] = await fetchDocuments(activeQuery, programmeSchema);
+  return programme ?? null;
+}
+
+/** Returns the programmes after `cursor`, last updated first, without those of deleted members. */
+export async function fetchProgrammePage(
+  firebase: FirebaseClients,
+  criteria: ProgrammeCriteria,
+  cursor: ProgrammeCursor,
+): Promise<ProgrammePage> {
+  const constraints: QueryConstraint[] = [orderBy('updatedAt', 'desc'), limit(PROGRAMME_PAGE_SIZE)];
+  if (cursor) constraints.push(startAfter(cursor));
+  const pageQuery = query(buildProgrammeQuery(firebase, criteria), ...constraints);
+  const snapshot = await awaitResponse(getDocsFromServer(pageQuery));
+  const programmes = parseDocuments(snapshot, programmeSchema);
+
+  const loadMembers = createMemberLoader(firebase, criteria.centreId);
+  const membersById = await loadMembers([...new Set(programmes.map(({ memberId }) => memberId))]);
+  const rows = programmes.flatMap((programme) => {
+    const member = membersById.get(programme.memberId);
+    return member ? [{ programme, memberName: member.name }] : [];
+  });
+  return { rows, nextCursor: snapshot.docs[PROGRAMME_PAGE_SIZE - 1] ?? null };
+}
