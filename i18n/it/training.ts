@@ -1,3 +1,43 @@
 import type { training as source } from '../en/training';
 
-export const training: typeof source = {};
+export const training: typeof source = {
+  kilograms: '{{value}} kg',
+  bodyWeight: 'corpo libero',
+  repCount_one: '{{count}} rip.',
+  repCount_other: '{{count}} rip.',
+  setCount_one: '{{count}} serie',
+  setCount_other: '{{count}} serie',
+  exerciseCount_one: '{{count}} esercizio',
+  exerciseCount_other: '{{count}} esercizi',
+  unknownExercise: 'Esercizio',
+  freeWorkout: 'Allenamento libero',
+  newBest: 'Nuovo record',
+  programmeWeek: '{{title}} · settimana {{weekNumber}}',
+  programmeStart: '{{title}} · inizio: {{date}}',
+  daySelector: 'Giorni della scheda',
+  nextDay: 'Il prossimo',
+  dayPosition: 'Giorno {{dayNumber}} di {{dayCount}}',
+  weeklyTarget: 'su {{dayCount}}',
+  thisWeek: 'in settimana',
+  weeklySessions: 'Allenamenti di questa settimana: {{sessionCount}}',
+  startSession: 'Inizia l’allenamento',
+  startFreeWorkout: 'Allenamento libero',
+  exercisesTitle: 'Esercizi',
+  rest: 'recupero {{duration}}',
+  draft: {
+    overline: 'In corso',
+    progress_one: 'Serie completate: {{doneSetCount}} su {{count}}',
+    progress_other: 'Serie completate: {{doneSetCount}} su {{count}}',
+    empty: 'Ancora nessuna serie',
+    resume: 'Riprendi l’allenamento',
+  },
+  noProgramme: {
+    title: 'Il tuo istruttore non ti ha ancora assegnato una scheda.',
+    message: 'Nel frattempo scegli tu gli esercizi e registrali nel diario.',
+  },
+  banner: {
+    loadError: 'Impossibile caricare tutti i dati di allenamento.',
+    refreshError: 'Impossibile aggiornare i dati. Vedi quelli salvati sul telefono.',
+    offline: 'Sei offline. Gli allenamenti restano sul telefono e verranno inviati più tardi.',
+  },
+};
