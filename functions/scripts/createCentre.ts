@@ -8,10 +8,12 @@ import { z } from 'zod';
 import { createCentre } from '../src/centres/createCentre';
 import { createServerContext } from '../src/common/context';
 import { parseInput } from '../src/common/parseInput';
+import { starterLanguageSchema } from '../src/exercises/createStarterExercises';
 
 const USAGE = `Usage: npm run centre:create -- --project <id> --name <centre name> \\
-         --timezone <IANA zone, such as Europe/Rome> --staff-email <address>
+         --timezone <IANA zone, such as Europe/Rome> --language <en|it> --staff-email <address>
 
+--language is the language of the starter exercises.
 Uses application default credentials, or the emulators when both FIRESTORE_EMULATOR_HOST and
 FIREBASE_AUTH_EMULATOR_HOST are set.`;
 
@@ -19,6 +21,7 @@ const optionsSchema = z.object({
   project: z.string().trim().min(1),
   name: centreSchema.shape.name,
   timezone: centreSchema.shape.timezone,
+  language: starterLanguageSchema,
   'staff-email': emailSchema,
 });
 
@@ -38,6 +41,7 @@ async function runCommand(): Promise<void> {
       project: { type: 'string' },
       name: { type: 'string' },
       timezone: { type: 'string' },
+      language: { type: 'string' },
       'staff-email': { type: 'string' },
       help: { type: 'boolean' },
     },
@@ -46,12 +50,14 @@ async function runCommand(): Promise<void> {
     console.log(USAGE);
     return;
   }
-  const { project, name, timezone, 'staff-email': staffEmail } = parseInput(optionsSchema, values);
+  const { project, 'staff-email': staffEmail, ...fields } = parseInput(optionsSchema, values);
   configureEmulators();
 
   const context = createServerContext(initializeApp({ projectId: project }));
-  const { centreId } = await createCentre(context, { name, timezone, staffEmail });
-  console.log(`Created "${name}" (centreId=${centreId}) with the staff account ${staffEmail}.`);
+  const { centreId } = await createCentre(context, { ...fields, staffEmail });
+  console.log(
+    `Created "${fields.name}" (centreId=${centreId}) with the staff account ${staffEmail}.`,
+  );
   console.log('Set its password with "Forgot password" in the app, or with this link:');
   console.log(await context.auth.generatePasswordResetLink(staffEmail));
 }

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { initializeApp } from 'firebase-admin/app';
 import { defineString } from 'firebase-functions/params';
 import { onRequest } from 'firebase-functions/v2/https';
@@ -20,6 +22,8 @@ import { defineCallable } from './common/defineCallable';
 import { handleActivateDevice } from './devices/activateDevice';
 import { handleDisableDevice } from './devices/disableDevice';
 import { handleRegisterDevice } from './devices/registerDevice';
+import { handleGetExerciseMedia } from './exercises/getExerciseMedia';
+import { handleSaveExercise } from './exercises/saveExercise';
 import { handleCancelTimetableLesson } from './lessons/cancelTimetableLesson';
 import { handleCreateLessons } from './lessons/createLessons';
 import { handleUpdateLesson } from './lessons/updateLesson';
@@ -27,9 +31,12 @@ import { handleLinkMember } from './members/linkMember';
 import { handleRegisterMember } from './members/registerMember';
 import { handleSetMemberStatus } from './members/setMemberStatus';
 import { handleUploadPresence } from './presences/uploadPresence';
+import { handleSaveProgramme } from './programmes/saveProgramme';
 import { handleGetAccessList } from './readers/getAccessList';
 import { handleRotateReaderToken } from './readers/rotateReaderToken';
 import { handleCreateStaffAccount } from './staff/createStaffAccount';
+
+const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 
 const app = initializeApp();
 
@@ -109,6 +116,12 @@ export const setBookingState = defineCallable(
 export const finalizeBookings = onSchedule(
   { schedule: 'every 15 minutes', timeoutSeconds: 540 },
   () => handleFinalizeBookings(createServerContext(app)),
+);
+
+export const saveExercise = defineCallable('saveExercise', authorizeStaff, handleSaveExercise);
+export const saveProgramme = defineCallable('saveProgramme', authorizeStaff, handleSaveProgramme);
+export const getExerciseMedia = onRequest((request, response) =>
+  handleGetExerciseMedia(MEDIA_DIRECTORY, request, response),
 );
 
 export const rotateReaderToken = defineCallable(

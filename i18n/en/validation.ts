@@ -14,5 +14,7 @@ export const validation = {
   invalidDate: 'Enter a real date, with a four-digit year.',
   dateInFuture: 'The date can’t be in the future.',
   invalidTimezone: 'Choose a time zone, such as Europe/Rome.',
+  invalidHttpsUrl: 'Enter a full link that starts with https://',
+  tooManySets: 'A day can have at most {{limit, number}} sets.',
   invalidCardNumber: 'Enter the letters or digits on the card.',
 };

@@ -15,5 +15,7 @@ export const validation: typeof source = {
   invalidDate: 'Inserisci una data reale, con l’anno a quattro cifre.',
   dateInFuture: 'La data non può essere nel futuro.',
   invalidTimezone: 'Scegli un fuso orario, ad esempio Europe/Rome.',
+  invalidHttpsUrl: 'Inserisci un link completo che inizi con https://',
+  tooManySets: 'Un giorno può avere al massimo {{limit, number}} serie.',
   invalidCardNumber: 'Inserisci le lettere o le cifre della tessera.',
 };

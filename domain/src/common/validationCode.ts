@@ -4,6 +4,8 @@ export type ValidationCode =
   | 'dateInFuture'
   | 'invalidTimezone'
   | 'invalidCardNumber'
+  | 'invalidHttpsUrl'
+  | 'tooManySets'
   | 'invalidInteger'
   | 'invalidDecimal'
   | 'tooManyFractionDigits'

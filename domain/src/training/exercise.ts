@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { documentIdSchema, longTextSchema, shortTextSchema } from '../common/fields';
+import { thumbnailUrlSchema, videoUrlSchema } from './mediaUrl';
 
 export const muscleGroupSchema = z.enum([
   'legs',
@@ -20,8 +21,8 @@ export const exerciseSchema = z.object({
   name: shortTextSchema,
   muscleGroup: muscleGroupSchema,
   /** An https URL, or the name of a starter file that `getExerciseMedia` serves. */
-  videoUrl: z.string(),
-  thumbnailUrl: z.string().nullable(),
+  videoUrl: videoUrlSchema,
+  thumbnailUrl: thumbnailUrlSchema.nullable(),
   /** One cue on each line. */
   cues: longTextSchema,
   /** An exercise is never deleted, because diary entries refer to it. */

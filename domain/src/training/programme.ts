@@ -6,7 +6,8 @@ import {
   epochMsSchema,
   shortTextSchema,
 } from '../common/fields';
-import { diarySetSchema } from './diaryEntry';
+import { createIssueOptions } from '../common/validationCode';
+import { diarySetSchema, MAX_SET_COUNT } from './diaryEntry';
 
 export const MAX_DAY_COUNT = 14;
 export const MAX_ITEM_COUNT = 30;
@@ -21,9 +22,19 @@ export const programmeItemSchema = z.strictObject({
 });
 export type ProgrammeItem = z.infer<typeof programmeItemSchema>;
 
+export function countPlannedSets(items: Pick<ProgrammeItem, 'sets'>[]): number {
+  return items.reduce((setCount, { sets }) => setCount + sets, 0);
+}
+
+/** A day prefills one diary entry, so its items share that entry's limit. */
+export const daySetLimitCheck = z.refine<Pick<ProgrammeItem, 'sets'>[]>(
+  (items) => countPlannedSets(items) <= MAX_SET_COUNT,
+  createIssueOptions('tooManySets', { limit: MAX_SET_COUNT }),
+);
+
 export const programmeDaySchema = z.strictObject({
   name: shortTextSchema,
-  items: z.array(programmeItemSchema).min(1).max(MAX_ITEM_COUNT),
+  items: z.array(programmeItemSchema).min(1).max(MAX_ITEM_COUNT).check(daySetLimitCheck),
 });
 export type ProgrammeDay = z.infer<typeof programmeDaySchema>;
 

@@ -5,7 +5,7 @@ import {
 
 import { getCollection } from '../common/collections';
 import type { ServerContext } from '../common/context';
-import { setDocument } from '../common/setDocument';
+import { createStarterExercises, type StarterLanguage } from '../exercises/createStarterExercises';
 import { ensureStaffAuthAccount, grantStaffRole } from '../staff/staffAccounts';
 
 interface CentreInput {
@@ -13,6 +13,8 @@ interface CentreInput {
   centreId?: string;
   name: string;
   timezone: string;
+  /** The language of the starter exercises' names and cues. */
+  language: StarterLanguage;
   staffEmail: string;
 }
 
@@ -21,7 +23,7 @@ interface CreatedCentre {
   staffUserId: string;
 }
 
-/** Creates a centre and its first staff account, or neither. */
+/** Creates a centre with its starter exercises and first staff account, or nothing. */
 export async function createCentre(
   context: ServerContext,
   input: CentreInput,
@@ -33,16 +35,21 @@ export async function createCentre(
     throw new Error(`centreId=${centreId}: the centre already exists`);
   }
 
+  const exercises = getCollection(firestore, 'exercises');
+  const starterExercises = createStarterExercises(centreId, input.language);
   const staffFields = { centreId, email: input.staffEmail };
   const staffUserId = await ensureStaffAuthAccount(context, staffFields);
   try {
     await grantStaffRole(context, staffUserId, staffFields);
     // Written last, because members can register as soon as this document exists.
-    await setDocument(centres.doc(centreId), {
-      name: input.name,
-      timezone: input.timezone,
-      bookingCancelHours: DEFAULT_BOOKING_CANCEL_HOURS,
-      bookingOpenDays: DEFAULT_BOOKING_OPEN_DAYS,
+    await firestore.runTransaction(async (transaction) => {
+      transaction.set(centres.doc(centreId), {
+        name: input.name,
+        timezone: input.timezone,
+        bookingCancelHours: DEFAULT_BOOKING_CANCEL_HOURS,
+        bookingOpenDays: DEFAULT_BOOKING_OPEN_DAYS,
+      });
+      for (const { id, ...fields } of starterExercises) transaction.set(exercises.doc(id), fields);
     });
   } catch (error) {
     // Includes the centre, because a write that reports a failure may have been applied.
@@ -50,6 +57,7 @@ export async function createCentre(
       auth.deleteUser(staffUserId),
       getCollection(firestore, 'users').doc(staffUserId).delete(),
       centres.doc(centreId).delete(),
+      ...starterExercises.map(({ id }) => exercises.doc(id).delete()),
     ]);
     throw error;
   }

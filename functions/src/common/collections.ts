@@ -7,6 +7,8 @@ import type { MemberSearchFields } from '@varco/domain/accounts/memberSearch';
 import type { User } from '@varco/domain/accounts/user';
 import type { Booking, BookingNotice } from '@varco/domain/lessons/booking';
 import type { Lesson } from '@varco/domain/lessons/lesson';
+import type { Exercise } from '@varco/domain/training/exercise';
+import type { Programme } from '@varco/domain/training/programme';
 import type {
   CollectionReference,
   DocumentSnapshot,
@@ -84,16 +86,28 @@ interface MemberLockDocument {
   lockedAt: Timestamp;
 }
 
+interface ProgrammeDocument extends Omit<Programme, 'id' | 'updatedAt'> {
+  updatedAt: Timestamp;
+}
+
+/** Keyed by member id. Names the programme activated last, the only one that can be active. */
+interface ProgrammeActivationDocument {
+  programmeId: string;
+}
+
 interface DocumentsByCollection {
   bookings: BookingDocument;
   cardNumbers: CardNumberDocument;
   centres: Omit<Centre, 'id'>;
   credentials: CredentialDocument;
   devices: DeviceDocument;
+  exercises: Omit<Exercise, 'id'>;
   lessons: LessonDocument;
   memberLocks: MemberLockDocument;
   members: MemberDocument;
   presences: PresenceDocument;
+  programmeActivations: ProgrammeActivationDocument;
+  programmes: ProgrammeDocument;
   readers: Omit<Reader, 'id'>;
   readerTokens: ReaderTokenDocument;
   users: UserDocument;
@@ -122,4 +136,12 @@ export function getAccessibleData<Data extends { centreId: string; memberId?: st
     throw new RefusalError('notFound', `path=${snapshot.ref.path}: no such document`);
   }
   return data;
+}
+
+/** For a document whose id the caller chose. Refuses an id that another centre uses. */
+export function assertOverwritable<Data extends { centreId: string }>(
+  snapshot: DocumentSnapshot<Data>,
+  caller: Caller,
+): void {
+  if (snapshot.exists) getAccessibleData(snapshot, caller);
 }

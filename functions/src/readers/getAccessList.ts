@@ -1,13 +1,10 @@
 import * as logger from 'firebase-functions/logger';
-import type { HttpsFunction } from 'firebase-functions/v2/https';
 
 import type { ServerContext } from '../common/context';
+import type { HttpRequest, HttpResponse } from '../common/http';
 import { cursorSchema } from './accessListCursor';
 import { readAccessListPage } from './readAccessListPage';
 import { findReaderToken, recordPoll } from './readerTokens';
-
-type HttpRequest = Parameters<HttpsFunction>[0];
-type HttpResponse = Parameters<HttpsFunction>[1];
 
 export async function handleGetAccessList(
   context: ServerContext,
