@@ -4,7 +4,7 @@ import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { cornerRadius, floatingShadow, palette, spacingScale } from '@/theme';
 
-import { ActionButton } from './ActionButton';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { ModalBackdrop } from './ModalBackdrop';
 import { useModalTransition } from './useModalTransition';
@@ -18,6 +18,8 @@ export interface ConfirmationRequest {
 }
 
 interface ConfirmDialogProps extends ConfirmationRequest {
+  /** A third answer, shown between the other two. */
+  alternative?: Pick<ActionButtonProps, 'label' | 'onPress'>;
   onAnswer: (isConfirmed: boolean) => void;
 }
 
@@ -28,6 +30,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  alternative,
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -64,8 +67,9 @@ export function ConfirmDialog({
               label={confirmLabel}
               onPress={() => onAnswer(true)}
             />
+            {alternative && <ActionButton variant="secondary" {...alternative} />}
             <ActionButton
-              variant="secondary"
+              variant={alternative ? 'text' : 'secondary'}
               label={cancelLabel ?? t('common.cancel')}
               onPress={handleCancel}
             />

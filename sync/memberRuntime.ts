@@ -1,14 +1,19 @@
+import type { DiaryDraft } from '@varco/domain/training/draft';
+
+import { DIARY_DRAFT } from '@/store/diaryDraft';
 import { DISMISSED_NOTICES } from '@/store/dismissedNotices';
 import { createPersistedStore, type PersistedStore } from '@/store/persistedStore';
 import { createRecordStore, type RecordStore, type RecordType } from '@/store/records/recordStore';
 
 import type { AppServices } from './AppServices';
+import { createEditableRemote } from './records/editableRemote';
 import { createPresenceRemote } from './records/presenceRemote';
 import { createSyncEngine, type SyncEngine } from './records/syncEngine';
 
 /** A signed-in member's stores, and the sync of their records. */
 export interface MemberRuntime {
   recordStore: RecordStore;
+  diaryDraftStore: PersistedStore<DiaryDraft | null>;
   dismissedNoticeStore: PersistedStore<string[]>;
   syncEngines: Record<RecordType, SyncEngine>;
   /** Returns the function that stops sync. */
@@ -20,11 +25,22 @@ export interface MemberRuntime {
 export function createMemberRuntime(services: AppServices, userId: string): MemberRuntime {
   const { firebase, keyValueStorage, networkMonitor } = services;
   const recordStore = createRecordStore(keyValueStorage, userId);
+  const diaryDraftStore = createPersistedStore(keyValueStorage, userId, DIARY_DRAFT);
   const dismissedNoticeStore = createPersistedStore(keyValueStorage, userId, DISMISSED_NOTICES);
   const syncEngines = {
     presences: createSyncEngine({
       collection: recordStore.collections.presences,
       remote: createPresenceRemote(firebase, userId),
+      networkMonitor,
+    }),
+    diaryEntries: createSyncEngine({
+      collection: recordStore.collections.diaryEntries,
+      remote: createEditableRemote(firebase, userId, 'diaryEntries'),
+      networkMonitor,
+    }),
+    measurements: createSyncEngine({
+      collection: recordStore.collections.measurements,
+      remote: createEditableRemote(firebase, userId, 'measurements'),
       networkMonitor,
     }),
   };
@@ -44,5 +60,12 @@ export function createMemberRuntime(services: AppServices, userId: string): Memb
     await Promise.all(collections.map((collection) => collection.clearSyncedData()));
   }
 
-  return { recordStore, dismissedNoticeStore, syncEngines, startSync, clearSyncedData };
+  return {
+    recordStore,
+    diaryDraftStore,
+    dismissedNoticeStore,
+    syncEngines,
+    startSync,
+    clearSyncedData,
+  };
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Lesson } from '@varco/domain/lessons/lesson';
+import type { DiaryDraft, DraftMode } from '@varco/domain/training/draft';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -25,6 +26,7 @@ export type MemberStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   PresenceHistory: undefined;
   ExerciseDetail: { exerciseId: string };
+  DiaryEntry: { mode: DraftMode; initialDraft: DiaryDraft };
   DiaryHistory: undefined;
   DiarySummary: { entryId: string; isNew?: boolean };
 };

@@ -1,3 +1,79 @@
 import type { workout as source } from '../en/workout';
 
-export const workout: typeof source = {};
+export const workout: typeof source = {
+  freeWorkout: 'Allenamento libero',
+  todayDate: 'Oggi, {{date}}',
+  setProgress_one: '{{doneSetCount}} di {{count}} serie',
+  setProgress_other: '{{doneSetCount}} di {{count}} serie',
+  setProgressLabel: 'Serie completate',
+  newBest: 'Nuovo record',
+  unknownExercise: 'Esercizio',
+  columns: { set: 'Serie', lastTime: 'Prec.', load: 'kg', reps: 'Rip.' },
+  set: {
+    name: '{{exerciseName}}, serie {{setNumber}}',
+    load: '{{setName}}, carico in kg',
+    reps: '{{setName}}, ripetizioni',
+    copyLastTime: '{{setName}}, usa {{values}} dell’ultima volta',
+    remove: 'Rimuovi {{setName}}',
+    loadError: 'Carico: {{message}}',
+    repsError: 'Ripetizioni: {{message}}',
+  },
+  addSet: '+ Aggiungi serie',
+  addExercise: 'Aggiungi esercizio',
+  exerciseMenu: {
+    label: 'Opzioni per {{exerciseName}}',
+    showDetail: 'Video e storico',
+    removeSets: 'Rimuovi serie',
+    removeExercise: 'Rimuovi esercizio',
+  },
+  removeDialog: {
+    title: 'Rimuovere {{name}}?',
+    message_one: 'Una serie già spuntata verrà tolta da questo allenamento.',
+    message_other: '{{count}} serie già spuntate verranno tolte da questo allenamento.',
+    confirm: 'Rimuovi',
+  },
+  empty: {
+    title: 'Cosa alleni?',
+    message: 'Aggiungi un esercizio, poi spunta ogni serie quando la finisci.',
+  },
+  date: 'Data',
+  note: 'Nota (facoltativa)',
+  notePlaceholder: 'Com’è andata?',
+  rest: {
+    title: 'Recupero',
+    extend: '+{{seconds}} s',
+    skip: 'Salta',
+    finished: 'Recupero finito',
+  },
+  untickedDialog: {
+    title_one: '{{count}} serie non è spuntata',
+    title_other: '{{count}} serie non sono spuntate',
+    message: 'Conta come fatto ciò che non hai spuntato, oppure escludilo e salva il resto.',
+    noneTickedMessage:
+      'Serve almeno una serie. Conta tutto come fatto, oppure torna indietro e spunta ciò che hai svolto.',
+    count_one: 'Contala',
+    count_other: 'Contale',
+    drop_one: 'Escludila',
+    drop_other: 'Escludile',
+  },
+  issues: {
+    noSets: 'Aggiungi almeno una serie prima di salvare.',
+    tooManySets: 'Un allenamento può avere al massimo {{maxSetCount, number}} serie.',
+    invalidSet: 'Controlla la serie segnata in rosso.',
+    dateInFuture: 'La data dell’allenamento non può essere nel futuro.',
+    noteTooLong: 'La nota può avere al massimo {{maxNoteLength, number}} caratteri.',
+  },
+  storageFailure: 'Impossibile salvare l’allenamento sul telefono. Libera spazio e riprova.',
+  discard: 'Scarta allenamento',
+  discardDialog: {
+    title: 'Scartare l’allenamento?',
+    message: 'Serie e nota andranno perse e non verrà aggiunto nulla al diario.',
+    confirm: 'Scarta',
+  },
+  replaceDialog: {
+    title: 'Hai un allenamento in corso',
+    message: '“{{title}}” non è ancora salvato. Se ne inizi un altro, verrà scartato.',
+    confirm: 'Scarta e inizia',
+    cancel: 'Tienilo',
+  },
+};

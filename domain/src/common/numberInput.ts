@@ -59,3 +59,11 @@ export function createOptionalDecimalInputSchema(
 ): z.ZodType<number | null, string> {
   return decimalTextSchema.pipe(valueSchema.nullable());
 }
+
+/** Returns the text that prefills a number field with `value`. The input schemas accept it. */
+export function formatNumberInput(value: number, locale: string): string {
+  return value.toLocaleString(locale, {
+    useGrouping: false,
+    maximumFractionDigits: MAX_FRACTION_DIGITS,
+  });
+}
