@@ -1,7 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { listEntries, type RecordEntry } from '@/store/records/collectionState';
+import type { RecordEntry } from '@/store/records/collectionState';
 import type { RecordCollection } from '@/store/records/recordCollection';
 import type { RecordsByType, RecordType } from '@/store/records/recordStore';
 
@@ -25,19 +25,18 @@ export function useRecords<Type extends RecordType>(
 ): RecordsResult<RecordsByType[Type]> {
   const { recordStore, syncEngines } = useMemberRuntime();
   const collection: RecordCollection<RecordsByType[Type]> = recordStore.collections[type];
-  const { state: syncState, refreshRecords } = syncEngines[type];
-  const { syncedRecords, pendingEntries, downloadProgress } = useStore(collection.state);
+  const { state: syncState, refreshRecords, refreshStaleRecords } = syncEngines[type];
+  const entries = useStore(collection.state, collection.selectEntries);
+  const hasFullHistory = useStore(
+    collection.state,
+    (state) => state.downloadProgress?.hasFullHistory ?? false,
+  );
   const error = useStore(syncState, (state) => state.refreshError);
 
   useEffect(() => {
-    void refreshRecords();
-  }, [refreshRecords]);
+    void refreshStaleRecords();
+  }, [refreshStaleRecords]);
 
-  const entries = useMemo(
-    () => listEntries({ syncedRecords, pendingEntries }),
-    [syncedRecords, pendingEntries],
-  );
-  const hasFullHistory = downloadProgress?.hasFullHistory ?? false;
   const isLoading = !hasFullHistory && error === null;
   return { entries, hasFullHistory, isLoading, error, refreshRecords };
 }

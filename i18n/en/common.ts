@@ -18,6 +18,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   clearSearch: 'Clear search',
+  syncStatus: { pending: 'Not synced yet', refused: 'Not synced: invalid date or values' },
   discardDialog: {
     title: 'Discard your changes?',
     message: 'What you have entered will be lost.',

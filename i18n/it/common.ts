@@ -20,6 +20,7 @@ export const common: typeof source = {
   showPassword: 'Mostra password',
   hidePassword: 'Nascondi password',
   clearSearch: 'Cancella ricerca',
+  syncStatus: { pending: 'Da inviare', refused: 'Non inviato: data o valori non validi' },
   discardDialog: {
     title: 'Scartare le modifiche?',
     message: 'I dati che hai inserito andranno persi.',

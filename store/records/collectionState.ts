@@ -1,12 +1,10 @@
-import type { EpochMs } from '@varco/domain/common/fields';
+import { isLaterVersion, type RecordVersion } from '@varco/domain/common/recordVersion';
 import { syncCursorSchema } from '@varco/domain/common/syncCursor';
 import type { RefusalReason } from '@varco/domain/refusalReason';
 import { z } from 'zod';
 
-export interface SyncableRecord {
+export interface SyncableRecord extends RecordVersion {
   id: string;
-  /** The edit time, which decides between two versions. Absent on types that are never edited. */
-  updatedAt?: EpochMs;
 }
 
 /** A version saved on this phone that the server has not accepted. */
@@ -38,33 +36,42 @@ export interface CollectionState<Data> {
   isLoaded: boolean;
 }
 
-/** Adds `records` to `currentRecords`, except where a late response would replace a later edit. */
+/** Returns `currentRecords` itself when `records` holds nothing new, so that no screen renders. */
 export function mergeRecords<Data extends SyncableRecord>(
   currentRecords: ReadonlyMap<string, Data>,
   records: Data[],
 ): ReadonlyMap<string, Data> {
-  if (records.length === 0) return currentRecords;
+  const laterRecords = omitStaleRecords(currentRecords, records);
+  if (laterRecords.length === 0) return currentRecords;
   const mergedRecords = new Map(currentRecords);
-  for (const record of omitStaleRecords(currentRecords, records)) {
-    mergedRecords.set(record.id, record);
-  }
+  for (const record of laterRecords) mergedRecords.set(record.id, record);
   return mergedRecords;
 }
 
+/** Omits every record of which `currentRecords` holds the same or a later version. */
 export function omitStaleRecords<Data extends SyncableRecord>(
   currentRecords: ReadonlyMap<string, Data>,
   records: Data[],
 ): Data[] {
-  return records.filter(
-    ({ id, updatedAt = 0 }) => updatedAt >= (currentRecords.get(id)?.updatedAt ?? 0),
-  );
+  return records.filter((record) => isLaterVersion(record, currentRecords.get(record.id)));
 }
 
+/** Returns `pendingEntries` itself when `ids` is empty, so that no screen renders. */
+export function omitPendingEntries<Data>(
+  pendingEntries: ReadonlyMap<string, PendingEntry<Data>>,
+  ids: string[],
+): ReadonlyMap<string, PendingEntry<Data>> {
+  if (ids.length === 0) return pendingEntries;
+  return new Map([...pendingEntries].filter(([id]) => !ids.includes(id)));
+}
+
+type RecordMaps<Data> = Pick<CollectionState<Data>, 'syncedRecords' | 'pendingEntries'>;
+
 /** Returns the current version of every record, in no particular order. */
-export function listEntries<Data extends SyncableRecord>({
+export function listEntries<Data>({
   syncedRecords,
   pendingEntries,
-}: Pick<CollectionState<Data>, 'syncedRecords' | 'pendingEntries'>): RecordEntry<Data>[] {
+}: RecordMaps<Data>): RecordEntry<Data>[] {
   const entries = new Map<string, RecordEntry<Data>>();
   for (const [id, record] of syncedRecords) {
     entries.set(id, { record, refusalReason: null, syncStatus: 'synced' });
@@ -73,4 +80,18 @@ export function listEntries<Data extends SyncableRecord>({
     entries.set(id, { ...entry, syncStatus: entry.refusalReason ? 'refused' : 'pending' });
   }
   return [...entries.values()];
+}
+
+export type EntrySelector<Data> = (state: RecordMaps<Data>) => RecordEntry<Data>[];
+
+/** Memoizes `listEntries`, so that all subscribers of one collection share one list. */
+export function createEntrySelector<Data>(): EntrySelector<Data> {
+  let cache: (RecordMaps<Data> & { entries: RecordEntry<Data>[] }) | null = null;
+  return ({ syncedRecords, pendingEntries }) => {
+    if (cache?.syncedRecords !== syncedRecords || cache.pendingEntries !== pendingEntries) {
+      const entries = listEntries({ syncedRecords, pendingEntries });
+      cache = { syncedRecords, pendingEntries, entries };
+    }
+    return cache.entries;
+  };
 }

@@ -29,7 +29,8 @@ export interface CollectionSettings<Data> {
 interface CollectionStorage<Data> {
   readPendingEntries(): Promise<PendingEntry<Data>[]>;
   writePendingEntry(entry: PendingEntry<Data>): Promise<void>;
-  removePendingEntry(id: string): Promise<void>;
+  removePendingEntries(ids: string[]): Promise<void>;
+  readSyncedRecord(id: string): Promise<Data | null>;
   readSyncedData(): Promise<{ records: Data[]; downloadProgress: DownloadProgress | null }>;
   writeSyncedRecords(records: Data[]): Promise<void>;
   writeDownloadProgress(progress: DownloadProgress): Promise<void>;
@@ -54,7 +55,8 @@ export function createCollectionStorage<Data extends SyncableRecord>({
   return {
     readPendingEntries: async () => (await pendingTable.readValues()).values,
     writePendingEntry: (entry) => pendingTable.writeValues([[entry.record.id, entry]]),
-    removePendingEntry: (id) => pendingTable.removeValues([id]),
+    removePendingEntries: (ids) => pendingTable.removeValues(ids),
+    readSyncedRecord: (id) => syncedTable.readValue(id),
     async readSyncedData() {
       const { values: records, corruptIds } = await syncedTable.readValues();
       if (corruptIds.length > 0) {

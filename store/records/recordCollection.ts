@@ -1,11 +1,16 @@
+import type { EpochMs } from '@varco/domain/common/fields';
+import { getNextEditTime, isLaterVersion } from '@varco/domain/common/recordVersion';
 import type { RecordPage } from '@varco/domain/common/syncCursor';
 import type { RefusalReason } from '@varco/domain/refusalReason';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
+  createEntrySelector,
   mergeRecords,
+  omitPendingEntries,
   omitStaleRecords,
   type CollectionState,
+  type EntrySelector,
   type PendingEntry,
   type SyncableRecord,
 } from './collectionState';
@@ -15,16 +20,19 @@ import { createSerialQueue } from './serialQueue';
 /** One user's records of one type. Every change reaches storage before it reaches `state`. */
 export interface RecordCollection<Data> {
   state: StoreApi<CollectionState<Data>>;
+  selectEntries: EntrySelector<Data>;
   /** Reads the upload queue from storage, once, without reading the history. */
   loadPendingEntries: () => Promise<void>;
   /** Reads the upload queue and the history from storage, once. */
   loadRecords: () => Promise<void>;
   /** Resolves once `record` is stored as pending. */
   saveRecord: (record: Data) => Promise<void>;
+  /** Saves `fields` with an `updatedAt` later than that of every version on this phone. */
+  saveEdit: (fields: Pick<SyncableRecord, 'id'>, now: EpochMs) => Promise<void>;
   /** Calls `listener` after every save. Returns the function that removes it. */
   addSaveListener: (listener: () => void) => () => void;
-  /** Stores `serverRecord` and dequeues `entry`, unless the record was saved again meanwhile. */
-  confirmUpload: (entry: PendingEntry<Data>, serverRecord: Data) => Promise<void>;
+  /** Stores `serverRecord` and dequeues its pending version, unless that is a later edit. */
+  confirmUpload: (serverRecord: Data) => Promise<void>;
   /** Marks `entry` as refused, unless the record was saved again meanwhile. */
   markRefused: (entry: PendingEntry<Data>, refusalReason: RefusalReason) => Promise<void>;
   storePage: (page: RecordPage<Data>) => Promise<void>;
@@ -73,10 +81,18 @@ export function createRecordCollection<Data extends SyncableRecord>(
     state.setState({ pendingEntries });
   }
 
-  async function saveRecord(record: Data): Promise<void> {
+  async function saveRecord(record: SyncableRecord): Promise<void> {
     // A record that the schema rejects would be unreadable after a restart, so its save fails now.
     await storePendingEntry({ record: settings.format.schema.parse(record), refusalReason: null });
     saveListeners.forEach((listener) => listener());
+  }
+
+  async function saveEdit(fields: Pick<SyncableRecord, 'id'>, now: EpochMs): Promise<void> {
+    await loadPendingEntries();
+    const pendingRecord = state.getState().pendingEntries.get(fields.id)?.record;
+    // Read from storage, because a save does not wait for the history to load.
+    const syncedRecord = await storage.readSyncedRecord(fields.id);
+    await saveRecord({ ...fields, updatedAt: getNextEditTime([pendingRecord, syncedRecord], now) });
   }
 
   function addSaveListener(listener: () => void): () => void {
@@ -84,18 +100,21 @@ export function createRecordCollection<Data extends SyncableRecord>(
     return () => saveListeners.delete(listener);
   }
 
-  async function storeSyncedRecords(records: Data[]): Promise<void> {
-    await storage.writeSyncedRecords(omitStaleRecords(state.getState().syncedRecords, records));
-    state.setState({ syncedRecords: mergeRecords(state.getState().syncedRecords, records) });
+  function supersedesPendingEntry(serverRecord: Data): boolean {
+    const entry = state.getState().pendingEntries.get(serverRecord.id);
+    return entry !== undefined && !isLaterVersion(entry.record, serverRecord);
   }
 
-  async function confirmUpload(entry: PendingEntry<Data>, serverRecord: Data): Promise<void> {
-    await storeSyncedRecords([serverRecord]);
-    if (!isCurrentEntry(entry)) return;
-    await storage.removePendingEntry(entry.record.id);
-    const pendingEntries = new Map(state.getState().pendingEntries);
-    pendingEntries.delete(entry.record.id);
-    state.setState({ pendingEntries });
+  async function storeSyncedRecords(records: Data[]): Promise<void> {
+    await storage.writeSyncedRecords(omitStaleRecords(state.getState().syncedRecords, records));
+    // Includes refused entries, which would otherwise hide another phone's later edit forever.
+    const supersededIds = records.filter(supersedesPendingEntry).map(({ id }) => id);
+    await storage.removePendingEntries(supersededIds);
+
+    state.setState(({ syncedRecords, pendingEntries }) => ({
+      syncedRecords: mergeRecords(syncedRecords, records),
+      pendingEntries: omitPendingEntries(pendingEntries, supersededIds),
+    }));
   }
 
   async function markRefused(entry: PendingEntry<Data>, reason: RefusalReason): Promise<void> {
@@ -117,11 +136,13 @@ export function createRecordCollection<Data extends SyncableRecord>(
 
   return {
     state,
+    selectEntries: createEntrySelector(),
     loadPendingEntries: () => enqueueOperation(loadPendingEntries),
     loadRecords: () => enqueueHistoryOperation(loadRecords),
     saveRecord: (record) => enqueueOperation(() => saveRecord(record)),
+    saveEdit: (fields, now) => enqueueOperation(() => saveEdit(fields, now)),
     addSaveListener,
-    confirmUpload: (entry, record) => enqueueOperation(() => confirmUpload(entry, record)),
+    confirmUpload: (serverRecord) => enqueueOperation(() => storeSyncedRecords([serverRecord])),
     markRefused: (entry, reason) => enqueueOperation(() => markRefused(entry, reason)),
     storePage: (page) => enqueueOperation(() => storePage(page)),
     clearSyncedData: () => enqueueHistoryOperation(() => enqueueOperation(clearSyncedData)),

@@ -7,6 +7,7 @@ const READ_BATCH_SIZE = 100;
 
 /** The values stored under one key prefix, each under its own key. */
 export interface StorageTable<Value> {
+  readValue(id: string): Promise<Value | null>;
   readValues(): Promise<{ values: Value[]; corruptIds: string[] }>;
   writeValues(rows: [id: string, value: Value][]): Promise<void>;
   removeValues(ids: string[]): Promise<void>;
@@ -28,6 +29,7 @@ export function createStorageTable<Value>(
   }
 
   return {
+    readValue: async (id) => parseVersioned(format, await storage.getItem(keyPrefix + id)),
     async readValues() {
       const keys = await listKeys();
       const values: Value[] = [];

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@varco/domain/common/calendar';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -8,6 +9,8 @@ import type { RecordCollection } from '@/store/records/recordCollection';
 import type { RecordRemote } from './RecordRemote';
 import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { downloadChanges, flushUploadQueue } from './transfers';
+
+export const STALE_TIME_MS = MINUTE_MS;
 
 interface SyncEngineSettings<Data> {
   collection: RecordCollection<Data>;
@@ -28,6 +31,8 @@ export interface SyncEngine {
    * the foreground. Never rejects: a failure sets `refreshError`.
    */
   refreshRecords: () => Promise<void>;
+  /** Calls `refreshRecords`, unless a refresh started within `STALE_TIME_MS` and has not failed. */
+  refreshStaleRecords: () => Promise<void>;
 }
 
 export function createSyncEngine<Data>(settings: SyncEngineSettings<Data>): SyncEngine {
@@ -36,6 +41,7 @@ export function createSyncEngine<Data>(settings: SyncEngineSettings<Data>): Sync
   let abortController: AbortController | null = null;
   let refreshTask: RetryingTask | null = null;
   let isHistoryRequested = false;
+  let refreshStartedAt = -Infinity;
 
   async function attemptUpload(signal: AbortSignal): Promise<void> {
     await collection.loadPendingEntries();
@@ -43,6 +49,7 @@ export function createSyncEngine<Data>(settings: SyncEngineSettings<Data>): Sync
   }
 
   async function attemptRefresh(signal: AbortSignal): Promise<void> {
+    refreshStartedAt = Date.now();
     try {
       await collection.loadRecords();
       if (!networkMonitor.isConnected()) {
@@ -94,5 +101,10 @@ export function createSyncEngine<Data>(settings: SyncEngineSettings<Data>): Sync
     await refreshTask?.requestRun();
   }
 
-  return { state, startSync, stopSync, refreshRecords };
+  async function refreshStaleRecords(): Promise<void> {
+    const isStale = Date.now() - refreshStartedAt >= STALE_TIME_MS;
+    if (isStale || state.getState().refreshError !== null) await refreshRecords();
+  }
+
+  return { state, startSync, stopSync, refreshRecords, refreshStaleRecords };
 }

@@ -34,7 +34,7 @@ async function uploadEntry<Data>(
 ): Promise<void> {
   try {
     const serverRecord = await remote.uploadRecord(entry.record);
-    if (!signal.aborted) await collection.confirmUpload(entry, serverRecord);
+    if (!signal.aborted) await collection.confirmUpload(serverRecord);
   } catch (error) {
     const failureReason = getFailureReason(error);
     const refusalReason = FINAL_REFUSAL_REASONS.find((reason) => reason === failureReason);
