@@ -5,6 +5,7 @@ import { seedLessons } from './lessons';
 import { seedMembers } from './members';
 import { seedPresences } from './presences';
 import { seedReaders } from './readers';
+import { seedTraining } from './training';
 import { createVisitSchedule } from './visitSchedule';
 
 export interface Seed {
@@ -22,13 +23,21 @@ export async function seedEmulators(now = Date.now()): Promise<Seed> {
     seedAdditionalMembers(centres, now),
     seedPresences(seededMembers, readers, visits),
   ]);
+  const otherMemberIds = additionalMembers
+    .filter(({ centreId, status }) => centreId === centres.aurora.id && status === 'active')
+    .map((member) => member.id);
   await seedLessons({
     centre: centres.aurora,
     regularMemberId: seededMembers.regularMember.id,
     regularMemberVisitTimes: visits.map((visit) => visit.at),
-    otherMemberIds: additionalMembers
-      .filter(({ centreId, status }) => centreId === centres.aurora.id && status === 'active')
-      .map((member) => member.id),
+    otherMemberIds,
+    now,
+  });
+  await seedTraining({
+    centre: centres.aurora,
+    regularMember: seededMembers.regularMember,
+    regularMemberVisits: visits,
+    otherMemberIds,
     now,
   });
   return { centres, members: [...seededMembers.members, ...additionalMembers] };
