@@ -1,1 +1,43 @@
-export const diary = {};
+export const diary = {
+  recentTitle: 'Diary',
+  historyTitle: 'Your diary',
+  loadError: 'Couldn’t load your whole diary.',
+  refreshError: 'Couldn’t update your diary. These are the workouts saved on this phone.',
+  offline: 'You’re offline. These are the workouts saved on this phone.',
+  markedDay: 'trained',
+  dayCount_one: '{{count}} training day',
+  dayCount_other: '{{count}} training days',
+  monthListTitle: 'All workouts',
+  showMonth: 'Whole month',
+  empty: {
+    history: { title: 'No workouts yet', message: 'Save a workout and it will appear here.' },
+    month: { title: 'No workouts this month', message: 'Use the arrows to see another month.' },
+    day: { title: 'No workouts on this day', message: 'Training days are marked with a dot.' },
+  },
+  summary: {
+    title: 'Workout',
+    saved: 'Workout saved',
+    praise: 'Well done. One more for your diary.',
+    newBestCount_one: 'Well done. You set a new best!',
+    newBestCount_other: 'Well done. You set {{count}} new bests!',
+    volume: 'Volume',
+    sets: 'Sets',
+    exercises: 'Exercises',
+    note: 'Note',
+    setNumber: 'Set {{setNumber}}',
+    edit: 'Edit workout',
+    delete: 'Delete workout',
+    refused: 'The server didn’t accept this workout, so it’s only on this phone. {{reason}}',
+    missing: {
+      title: 'This workout has been deleted',
+      message: 'It’s no longer in your diary.',
+    },
+  },
+  deleteDialog: {
+    title: 'Delete this workout?',
+    message:
+      'Its sets will be removed from your diary, your bests and your progress. You can’t undo this.',
+    confirm: 'Delete',
+  },
+  deleted: 'Workout deleted',
+};

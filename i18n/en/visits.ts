@@ -7,8 +7,8 @@ export const visits = {
   refreshError: 'Couldn’t update your visits. These are the ones saved on this phone.',
   offline: 'You’re offline. These are the visits saved on this phone.',
   markedDay: 'visited',
-  visitDayCount_one: '{{count}} day at the centre',
-  visitDayCount_other: '{{count}} days at the centre',
+  dayCount_one: '{{count}} day at the centre',
+  dayCount_other: '{{count}} days at the centre',
   monthListTitle: 'All visits',
   showMonth: 'Whole month',
   empty: {

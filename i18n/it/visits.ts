@@ -9,8 +9,8 @@ export const visits: typeof source = {
   refreshError: 'Impossibile aggiornare gli ingressi. Vedi quelli salvati sul telefono.',
   offline: 'Sei offline. Vedi gli ingressi salvati sul telefono.',
   markedDay: 'con ingressi',
-  visitDayCount_one: '{{count}} giorno al centro',
-  visitDayCount_other: '{{count}} giorni al centro',
+  dayCount_one: '{{count}} giorno al centro',
+  dayCount_other: '{{count}} giorni al centro',
   monthListTitle: 'Tutti gli ingressi',
   showMonth: 'Tutto il mese',
   empty: {

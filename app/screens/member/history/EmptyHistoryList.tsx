@@ -5,18 +5,21 @@ import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 
-interface EmptyPresenceListProps {
+import type { HistoryKeyPrefix } from './historyKeyPrefix';
+
+interface EmptyHistoryListProps {
+  keyPrefix: HistoryKeyPrefix;
   period: 'history' | 'month' | 'day';
 }
 
-export function EmptyPresenceList({ period }: EmptyPresenceListProps): ReactElement {
+export function EmptyHistoryList({ keyPrefix, period }: EmptyHistoryListProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <ListGroup>
       <ListItem
-        title={t(`visits.empty.${period}.title`)}
-        subtitle={t(`visits.empty.${period}.message`)}
+        title={t(`${keyPrefix}.empty.${period}.title`)}
+        subtitle={t(`${keyPrefix}.empty.${period}.message`)}
         leading={<IconTile icon="calendar-blank-outline" tone="neutral" />}
       />
     </ListGroup>

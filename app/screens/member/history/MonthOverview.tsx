@@ -6,23 +6,27 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { MonthCalendar } from '@/components/MonthCalendar';
 import { SectionTitle } from '@/components/SectionTitle';
-import type { PresenceCalendar } from '@/hooks/records/usePresenceCalendar';
+import type { RecordCalendar } from '@/hooks/records/useRecordCalendar';
 import { useFormatter } from '@/hooks/useFormatter';
 
-interface PresenceMonthOverviewProps {
-  calendar: PresenceCalendar;
+import type { HistoryKeyPrefix } from './historyKeyPrefix';
+
+interface MonthOverviewProps {
+  keyPrefix: HistoryKeyPrefix;
+  calendar: RecordCalendar<unknown>;
   /** The day count is hidden without the full history, because it could be too low. */
   hasFullHistory: boolean;
 }
 
 /** The calendar, the month's day count and the title of the list below them. */
-export function PresenceMonthOverview({
+export function MonthOverview({
+  keyPrefix,
   calendar,
   hasFullHistory,
-}: PresenceMonthOverviewProps): ReactElement {
+}: MonthOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { today, month, selectedDate, visitDates } = calendar;
+  const { today, month, selectedDate, markedDates } = calendar;
 
   return (
     <>
@@ -31,15 +35,15 @@ export function PresenceMonthOverview({
         today={today}
         maxDate={today}
         selectedDate={selectedDate}
-        markedDates={visitDates}
-        markedLabel={t('visits.markedDay')}
+        markedDates={markedDates}
+        markedLabel={t(`${keyPrefix}.markedDay`)}
         onMonthChange={calendar.selectMonth}
         onSelectDate={calendar.toggleDate}
       />
       {hasFullHistory && (
         <ListGroup>
           <ListItem
-            title={t('visits.visitDayCount', { count: visitDates.length })}
+            title={t(`${keyPrefix}.dayCount`, { count: markedDates.length })}
             subtitle={formatDate(`${month}-01`, 'monthYear')}
             leading={<IconTile icon="calendar-check" />}
           />
@@ -48,10 +52,10 @@ export function PresenceMonthOverview({
       {selectedDate ? (
         <SectionTitle
           title={formatDate(selectedDate, 'full')}
-          action={{ label: t('visits.showMonth'), onPress: calendar.clearDate }}
+          action={{ label: t(`${keyPrefix}.showMonth`), onPress: calendar.clearDate }}
         />
       ) : (
-        visitDates.length > 0 && <SectionTitle title={t('visits.monthListTitle')} />
+        markedDates.length > 0 && <SectionTitle title={t(`${keyPrefix}.monthListTitle`)} />
       )}
     </>
   );

@@ -1,0 +1,2 @@
+/** The translation groups that have the keys which the history components read. */
+export type HistoryKeyPrefix = 'visits' | 'diary';
