@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { controlSize, cornerRadius, getToneFill, spacingScale } from '@/theme';
 
@@ -14,6 +14,7 @@ interface SegmentedControlProps<Value extends string | number> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  labelStyle?: StyleProp<TextStyle>;
 }
 
 /** Segments share the width, and scroll sideways when their labels do not fit. */
@@ -22,7 +23,21 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  labelStyle,
 }: SegmentedControlProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<ReadonlyMap<Value, number>>(new Map());
+  const selectedOffset = offsetsByValue.get(value) ?? 0;
+
+  // Keeps the selected segment visible, together with a tappable part of the previous one.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - controlSize.regular, 0) });
+  }, [selectedOffset]);
+
+  function storeOffset(segmentValue: Value, offset: number): void {
+    setOffsetsByValue((offsets) => new Map(offsets).set(segmentValue, offset));
+  }
+
   function handleSelect(selectedValue: Value): void {
     void selectionAsync();
     onChange(selectedValue);
@@ -31,6 +46,7 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <SurfaceCard isPadded={false} style={styles.track}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
@@ -46,6 +62,7 @@ export function SegmentedControl<Value extends string | number>({
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => handleSelect(option.value)}
+                onLayout={({ nativeEvent }) => storeOffset(option.value, nativeEvent.layout.x)}
                 style={styles.segment}
               >
                 <View style={[styles.indicator, isSelected && styles.selected]}>
@@ -53,6 +70,8 @@ export function SegmentedControl<Value extends string | number>({
                     variant="label"
                     color={isSelected ? 'accentLight' : 'textSecondary'}
                     isCentered
+                    numberOfLines={1}
+                    style={labelStyle}
                   >
                     {option.label}
                   </AppText>
