@@ -13,6 +13,8 @@ export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+  /** The base URL of the HTTP functions. The SDK does not expose the one that it uses. */
+  functionsUrl: string;
 }
 
 export interface FirebaseSettings {
@@ -35,6 +37,7 @@ export function createFirebaseClients(
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app, settings.functionsRegion),
+    functionsUrl: `https://${settings.functionsRegion}-${settings.options.projectId}.cloudfunctions.net`,
   };
 }
 

@@ -21,6 +21,8 @@ export interface SheetContentProps {
   onClose: () => void;
   /** Makes a drag, a backdrop tap and Android's back button ask before calling `onClose`. */
   isDirty?: boolean;
+  /** Fills the screen and leaves padding and scrolling to `children`, such as a virtualised list. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function SheetPanel({
   title,
   onClose,
   isDirty = false,
+  isFullHeight = false,
   children,
   progress,
   ref,
@@ -60,7 +63,7 @@ export function SheetPanel({
       style={styles.container}
     >
       <ModalBackdrop opacity={progress} onPress={requestClose} />
-      <Animated.View style={[styles.panel, positionStyle]}>
+      <Animated.View style={[styles.panel, isFullHeight && styles.fullHeight, positionStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.dragHandle} />
@@ -69,16 +72,20 @@ export function SheetPanel({
             </AppText>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacingScale.lg },
-          ]}
-        >
-          {children}
-        </ScrollView>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacingScale.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -92,6 +99,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: cornerRadius.sheet,
     backgroundColor: palette.card,
   },
+  fullHeight: { flex: 1 },
   header: { gap: spacingScale.lg, padding: spacingScale.lg, paddingTop: spacingScale.sm },
   dragHandle: {
     alignSelf: 'center',

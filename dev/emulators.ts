@@ -37,9 +37,12 @@ export function parseHost(host: string): { hostname: string; port: number } {
   return { hostname: host.slice(0, separatorIndex), port: Number(host.slice(separatorIndex + 1)) };
 }
 
+function getFunctionsBaseUrl(hosts: EmulatorHosts): string {
+  return `http://${hosts.functions}/${PROJECT_ID}/${EMULATOR_SETTINGS.functionsRegion}`;
+}
+
 export function getFunctionUrl(functionName: string, hosts = getEmulatorHosts()): string {
-  const region = EMULATOR_SETTINGS.functionsRegion;
-  return `http://${hosts.functions}/${PROJECT_ID}/${region}/${functionName}`;
+  return `${getFunctionsBaseUrl(hosts)}/${functionName}`;
 }
 
 export function connectEmulators(clients: FirebaseClients, hosts: EmulatorHosts): void {
@@ -48,4 +51,5 @@ export function connectEmulators(clients: FirebaseClients, hosts: EmulatorHosts)
   connectAuthEmulator(clients.auth, `http://${hosts.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, firestore.hostname, firestore.port);
   connectFunctionsEmulator(clients.functions, functions.hostname, functions.port);
+  clients.functionsUrl = getFunctionsBaseUrl(hosts);
 }

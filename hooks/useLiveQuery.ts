@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { BackendError } from '@/api/BackendError';
 import { reconnectFirestore } from '@/api/firebaseClients';
 import type { Observable } from '@/api/observables';
+import { PERSISTED_QUERY_OPTIONS } from '@/sync/queryPersistence';
 
 import { useIsConnected } from './useIsConnected';
 import { useServices } from './useServices';
@@ -17,17 +18,27 @@ export interface LiveQuery<Data> {
   retryQuery: () => void;
 }
 
+interface LiveQueryOptions {
+  /** Keeps the data across restarts. The query needs a schema in `store/queryPersister.ts`. */
+  isPersisted?: boolean;
+}
+
 export const OFFLINE_ERROR = new BackendError('networkUnavailable', 'isConnected is false');
 
 /** Feeds `observable` into the query cache. `queryKey` must name every argument of `observable`. */
 export function useLiveQuery<Data>(
   queryKey: QueryKey,
   observable: Observable<Data>,
+  { isPersisted = false }: LiveQueryOptions = {},
 ): LiveQuery<Data> {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const isConnected = useIsConnected();
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
+  const { data } = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+    ...(isPersisted && PERSISTED_QUERY_OPTIONS),
+  });
   const [retryCount, setRetryCount] = useState(0);
   const [listenerError, setListenerError] = useState<unknown>(null);
 

@@ -13,10 +13,16 @@ export function useLiveSession(): Session | null {
   const session = useSessionStore((state) => state.session);
   const deviceCode = useDeviceCredential()?.deviceCode;
   const user = session?.user;
+  const userId = user?.id;
 
   useEffect(
     () => user && startSessionListeners(runtime, user, deviceCode),
     [runtime, user, deviceCode],
+  );
+
+  useEffect(
+    () => (userId ? runtime.queryPersistence.startPersistence(userId) : undefined),
+    [runtime, userId],
   );
 
   // A backup restores the session to another phone, but not the credential of its device.

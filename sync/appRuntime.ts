@@ -4,26 +4,30 @@ import { createSessionStore, type SessionStore } from '@/store/sessionStore';
 
 import type { AppServices } from './AppServices';
 import { createMemberRuntime, type MemberRuntime } from './memberRuntime';
+import { createQueryPersistence, type QueryPersistence } from './queryPersistence';
 
 /** The state of one running app. Nothing is module-level, so a test can run several. */
 export interface AppRuntime {
   services: AppServices;
   sessionStore: SessionStore;
   queryClient: QueryClient;
+  queryPersistence: QueryPersistence;
   memberRuntimesByUserId: Map<string, MemberRuntime>;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
+  const queryClient = new QueryClient({
+    // A request fails visibly when offline; the default mode would pause it without a message.
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
   return {
     services,
     sessionStore: createSessionStore(services.keyValueStorage),
-    queryClient: new QueryClient({
-      // A request fails visibly when offline; the default mode would pause it without a message.
-      defaultOptions: {
-        queries: { networkMode: 'always', retry: false },
-        mutations: { networkMode: 'always', gcTime: 0 },
-      },
-    }),
+    queryClient,
+    queryPersistence: createQueryPersistence(services.keyValueStorage, queryClient),
     memberRuntimesByUserId: new Map(),
   };
 }

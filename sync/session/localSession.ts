@@ -18,14 +18,21 @@ export async function restoreSession({ services, sessionStore }: AppRuntime): Pr
   sessionStore.setState({ isRestored: true, session, credential });
 }
 
+function clearMemberRuntime(runtime: AppRuntime, userId: string): Promise<void> {
+  const memberRuntime = getMemberRuntime(runtime, userId);
+  runtime.memberRuntimesByUserId.delete(userId);
+  return memberRuntime.clearSyncedData();
+}
+
 /** Removes the session and its cached data. Pending records and the stored credential remain. */
 export async function clearSession(runtime: AppRuntime): Promise<void> {
   const { session } = runtime.sessionStore.getState();
   runtime.sessionStore.setState({ session: null, credential: null, unregisteredAccount: null });
   runtime.queryClient.clear();
-  if (session?.role !== 'member') return;
+  if (!session) return;
 
-  const memberRuntime = getMemberRuntime(runtime, session.user.id);
-  runtime.memberRuntimesByUserId.delete(session.user.id);
-  await memberRuntime.clearSyncedData();
+  await Promise.all([
+    runtime.queryPersistence.removeStoredQueries(session.user.id),
+    session.role === 'member' && clearMemberRuntime(runtime, session.user.id),
+  ]);
 }

@@ -1,0 +1,21 @@
+import { normalizeSearchText, splitSearchWords } from '../common/searchText';
+import type { Exercise, MuscleGroup } from './exercise';
+
+export interface ExerciseCriteria {
+  searchText: string;
+  /** Null selects all groups. */
+  muscleGroup: MuscleGroup | null;
+  isArchived: boolean;
+}
+
+/** Returns the matches, sorted by name. Each word of `searchText` may be anywhere in the name. */
+export function searchExercises(exercises: Exercise[], criteria: ExerciseCriteria): Exercise[] {
+  const searchWords = splitSearchWords(criteria.searchText);
+  return exercises
+    .filter(({ isArchived }) => isArchived === criteria.isArchived)
+    .filter(
+      ({ muscleGroup }) => criteria.muscleGroup === null || muscleGroup === criteria.muscleGroup,
+    )
+    .filter(({ name }) => searchWords.every((word) => normalizeSearchText(name).includes(word)))
+    .sort((left, right) => left.name.localeCompare(right.name));
+}

@@ -1,0 +1,26 @@
+import type { Exercise } from '@varco/domain/training/exercise';
+import { useMemo } from 'react';
+
+import { observeExercises } from '@/api/exercises';
+
+import { useLiveQuery, type LiveQuery } from '../useLiveQuery';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
+
+export interface ExercisesQuery extends LiveQuery<Exercise[]> {
+  exercisesById: Map<string, Exercise>;
+}
+
+/** Returns the centre's library, archived exercises included. It is persisted for offline use. */
+export function useExercises(): ExercisesQuery {
+  const { firebase } = useServices();
+  const { centre } = useSession();
+  const query = useLiveQuery(['exercises', centre.id], observeExercises(firebase, centre.id), {
+    isPersisted: true,
+  });
+  const exercisesById = useMemo(
+    () => new Map(query.data?.map((exercise) => [exercise.id, exercise])),
+    [query.data],
+  );
+  return { ...query, exercisesById };
+}
