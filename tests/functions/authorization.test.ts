@@ -23,6 +23,8 @@ const STAFF_CALLABLES = [
   'updateLesson',
   'cancelTimetableLesson',
   'setBookingState',
+  'saveExercise',
+  'saveProgramme',
 ];
 const MEMBER_CALLABLES = [
   'registerMember',

@@ -17,6 +17,7 @@ beforeEach(() => {
   input = {
     name: `Test centre ${randomUUID()}`,
     timezone: 'Europe/Rome',
+    language: 'en',
     staffEmail: createLogin().email,
   };
 });
@@ -28,7 +29,7 @@ function listCreatedCentres() {
 }
 
 describe('npm run centre:create', () => {
-  function runScript({ name, timezone, staffEmail }) {
+  function runScript({ name, timezone, language, staffEmail }) {
     const hosts = getEmulatorHosts();
     const env = {
       ...process.env,
@@ -39,6 +40,7 @@ describe('npm run centre:create', () => {
       `--project=${PROJECT_ID}`,
       `--name=${name}`,
       `--timezone=${timezone}`,
+      `--language=${language}`,
       `--staff-email=${staffEmail}`,
     ];
     return promisify(execFile)('npm', ['run', '--silent', 'centre:create', '--', ...options], {
@@ -52,6 +54,16 @@ describe('npm run centre:create', () => {
     expect(await listCreatedCentres()).toEqual([
       { name: input.name, timezone: 'Europe/Rome', bookingCancelHours: 2, bookingOpenDays: 7 },
     ]);
+  });
+
+  it('copies the 20 starter exercises in the chosen language', async () => {
+    const { stdout } = await runScript({ ...input, language: 'it' });
+
+    const exercises = await queryFields('exercises', 'centreId', stdout.match(/centreId=(\w+)/)[1]);
+    expect(exercises).toHaveLength(20);
+    expect(exercises).toContainEqual(
+      expect.objectContaining({ name: 'Stacco rumeno', videoUrl: 'romanian-deadlift.mp4' }),
+    );
   });
 
   it('prints a link that sets the password of a working staff account', async () => {
