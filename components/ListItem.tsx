@@ -14,6 +14,8 @@ interface ListItemProps {
   /** Usually an `IconTile` or a `MemberPhoto`. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A line below the subtitle, for a chip that is too wide for `trailing`. */
+  footer?: ReactNode;
   hasChevron?: boolean;
   /** Pass false inside a card that has its own padding. */
   isPadded?: boolean;
@@ -28,6 +30,7 @@ export function ListItem({
   subtitle,
   leading,
   trailing,
+  footer,
   hasChevron,
   isPadded = true,
   onPress,
@@ -46,6 +49,7 @@ export function ListItem({
             {subtitle}
           </AppText>
         ) : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
@@ -69,4 +73,5 @@ const styles = StyleSheet.create({
   },
   padded: { paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.md },
   text: { flex: 1 },
+  footer: { flexDirection: 'row', marginTop: spacingScale.xs },
 });
