@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BadgeScreen } from '@/app/screens/member/badge/BadgeScreen';
 import { LessonsScreen } from '@/app/screens/member/lessons/LessonsScreen';
+import { TrainingScreen } from '@/app/screens/member/training/TrainingScreen';
 
 import type { HomeTabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -17,6 +18,7 @@ export function HomeTabs(): ReactElement {
     >
       <Tabs.Screen name="Badge" component={BadgeScreen} />
       <Tabs.Screen name="Lessons" getComponent={() => LessonsScreen} />
+      <Tabs.Screen name="Training" getComponent={() => TrainingScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 
+import { DiaryHistoryScreen } from '@/app/screens/member/diary/DiaryHistoryScreen';
+import { DiarySummaryScreen } from '@/app/screens/member/diary/DiarySummaryScreen';
 import { PresenceHistoryScreen } from '@/app/screens/member/presences/PresenceHistoryScreen';
 import { useMemberRuntime } from '@/hooks/useMemberRuntime';
 
@@ -18,6 +20,8 @@ export function MemberStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="PresenceHistory" getComponent={() => PresenceHistoryScreen} />
+      <Stack.Screen name="DiaryHistory" getComponent={() => DiaryHistoryScreen} />
+      <Stack.Screen name="DiarySummary" getComponent={() => DiarySummaryScreen} />
     </Stack.Navigator>
   );
 }

@@ -17,7 +17,6 @@ export const training = {
   dayPosition: 'Day {{dayNumber}} of {{dayCount}}',
   weeklyTarget: 'of {{dayCount}}',
   thisWeek: 'this week',
-  weeklySessions: 'Sessions this week: {{sessionCount}}',
   startSession: 'Start session',
   startFreeWorkout: 'Start a free workout',
   exercisesTitle: 'Exercises',

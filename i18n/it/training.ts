@@ -19,7 +19,6 @@ export const training: typeof source = {
   dayPosition: 'Giorno {{dayNumber}} di {{dayCount}}',
   weeklyTarget: 'su {{dayCount}}',
   thisWeek: 'in settimana',
-  weeklySessions: 'Allenamenti di questa settimana: {{sessionCount}}',
   startSession: 'Inizia l’allenamento',
   startFreeWorkout: 'Allenamento libero',
   exercisesTitle: 'Esercizi',

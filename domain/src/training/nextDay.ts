@@ -20,15 +20,16 @@ export function resolveDayIndex(days: ProgrammeDay[], reference: DayReference): 
       return {
         dayIndex,
         hasSameName: name === reference.name,
-        sharedRatio: sharedItems.length / items.length,
+        hasSharedMajority: sharedItems.length > items.length / 2,
+        sharedCount: sharedItems.length,
         indexDistance: Math.abs(dayIndex - reference.dayIndex),
       };
     })
-    .filter(({ hasSameName, sharedRatio }) => hasSameName || sharedRatio > 0.5)
+    .filter(({ hasSameName, hasSharedMajority }) => hasSameName || hasSharedMajority)
     .sort(
       (first, second) =>
         Number(second.hasSameName) - Number(first.hasSameName) ||
-        second.sharedRatio - first.sharedRatio ||
+        second.sharedCount - first.sharedCount ||
         first.indexDistance - second.indexDistance,
     );
   return matches[0]?.dayIndex ?? null;
