@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { DiaryHistoryScreen } from '@/app/screens/member/diary/DiaryHistoryScreen';
 import { DiarySummaryScreen } from '@/app/screens/member/diary/DiarySummaryScreen';
+import { ExerciseDetailScreen } from '@/app/screens/member/exercise/ExerciseDetailScreen';
 import { PresenceHistoryScreen } from '@/app/screens/member/presences/PresenceHistoryScreen';
 import { useMemberRuntime } from '@/hooks/useMemberRuntime';
 
@@ -22,6 +23,7 @@ export function MemberStack(): ReactElement {
       <Stack.Screen name="PresenceHistory" getComponent={() => PresenceHistoryScreen} />
       <Stack.Screen name="DiaryHistory" getComponent={() => DiaryHistoryScreen} />
       <Stack.Screen name="DiarySummary" getComponent={() => DiarySummaryScreen} />
+      <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ExerciseEditorScreen } from '@/app/screens/staff/exercises/ExerciseEditorScreen';
+import { ExerciseLibraryScreen } from '@/app/screens/staff/exercises/ExerciseLibraryScreen';
 import { MemberRecordScreen } from '@/app/screens/staff/members/MemberRecordScreen';
 import { LessonRosterScreen } from '@/app/screens/staff/roster/LessonRosterScreen';
 import { StaffBookingScreen } from '@/app/screens/staff/roster/StaffBookingScreen';
@@ -20,6 +22,8 @@ export function StaffStack(): ReactElement {
       <Stack.Screen name="LessonRoster" getComponent={() => LessonRosterScreen} />
       <Stack.Screen name="StaffBooking" getComponent={() => StaffBookingScreen} />
       <Stack.Screen name="LessonEditor" getComponent={() => LessonEditorScreen} />
+      <Stack.Screen name="ExerciseLibrary" getComponent={() => ExerciseLibraryScreen} />
+      <Stack.Screen name="ExerciseEditor" getComponent={() => ExerciseEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Lesson } from '@varco/domain/lessons/lesson';
+import type { Exercise } from '@varco/domain/training/exercise';
 import type { DiaryDraft, DraftMode } from '@varco/domain/training/draft';
 
 export type AuthStackParams = {
@@ -45,6 +46,7 @@ export type StaffStackParams = {
     { mode: 'create'; date: CalendarDate } | { mode: 'edit' | 'duplicate'; lesson: Lesson };
   LessonRoster: { lessonId: string };
   ExerciseLibrary: undefined;
+  ExerciseEditor: { exercise?: Exercise };
   StaffBooking: { lesson: Lesson };
 };
 

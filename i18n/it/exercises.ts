@@ -37,10 +37,7 @@ export const exercises: typeof source = {
     cues: 'Come si esegue',
     noCues: 'Il tuo istruttore non ha aggiunto indicazioni per questo esercizio.',
     history: 'Il tuo storico',
-    bestSet: 'Il tuo record',
-    sessionCount_one: 'sessione',
-    sessionCount_other: 'sessioni',
-    showMore: 'Mostra sessioni precedenti',
+    personalBest: 'Il tuo record · {{date}}',
     noHistoryTitle: 'Ancora nessuna serie',
     noHistoryMessage:
       'Registra questo esercizio in una sessione per vedere qui le tue serie e il tuo record.',

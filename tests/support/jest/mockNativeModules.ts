@@ -24,3 +24,5 @@ jest.mock('expo-crypto', () => {
 
 // An icon whose font is not loaded updates its state later, outside `act`.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+jest.mock('expo-video', () => jest.requireActual('@/tests/support/fakeExpoVideo'));

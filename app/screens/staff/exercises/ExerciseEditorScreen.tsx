@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { SubmitButton } from '@/app/screens/shared/SubmitButton';
+import { FormTextField } from '@/components/FormTextField';
+import { NoticeBanner } from '@/components/NoticeBanner';
+import { ScreenTitleBar } from '@/components/ScreenTitleBar';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { useExerciseEditor } from '@/hooks/exercises/useExerciseEditor';
+import { useExercises } from '@/hooks/exercises/useExercises';
+
+import { ArchiveButton } from './ArchiveButton';
+import { MuscleGroupField } from './MuscleGroupField';
+import { VideoUrlField } from './VideoUrlField';
+
+export function ExerciseEditorScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'ExerciseEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { exercisesById } = useExercises();
+  const exercise = params.exercise && (exercisesById.get(params.exercise.id) ?? params.exercise);
+  const { form, submission } = useExerciseEditor(exercise);
+  const title = t(exercise ? 'exercises.editor.editTitle' : 'exercises.editor.createTitle');
+  const submitLabel = t(exercise ? 'exercises.editor.saveChanges' : 'exercises.editor.create');
+
+  return (
+    <ScrollScreen
+      header={<ScreenTitleBar title={title} onBack={() => navigation.goBack()} />}
+      footer={<SubmitButton label={submitLabel} submission={submission} />}
+      contentStyle={submission.isSubmitting && styles.locked}
+    >
+      {exercise?.isArchived && (
+        <NoticeBanner
+          tone="warning"
+          icon="archive-outline"
+          message={t('exercises.archive.notice')}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('exercises.fields.name')}
+        placeholder={t('exercises.fields.nameExample')}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <MuscleGroupField control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="cues"
+        label={t('exercises.fields.cues')}
+        placeholder={t('exercises.fields.cuesPlaceholder')}
+        multiline
+      />
+      <VideoUrlField form={form} editedExercise={exercise} />
+      {exercise && <ArchiveButton exercise={exercise} />}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A change made while the request is in flight would not be saved.
+  locked: { pointerEvents: 'none', opacity: 0.6 },
+});

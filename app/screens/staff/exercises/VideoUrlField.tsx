@@ -1,0 +1,54 @@
+import type { Exercise } from '@varco/domain/training/exercise';
+import { getStarterVideoName } from '@varco/domain/training/exerciseForm';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExerciseVideo } from '@/app/screens/shared/exercises/ExerciseVideo';
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { FormTextField } from '@/components/FormTextField';
+import type { ExerciseForm } from '@/hooks/exercises/useExerciseEditor';
+import { useVideoPreview } from '@/hooks/exercises/useVideoPreview';
+
+interface VideoUrlFieldProps {
+  form: ExerciseForm;
+  editedExercise?: Exercise;
+}
+
+export function VideoUrlField({ form, editedExercise }: VideoUrlFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { previewUrl, showPreview } = useVideoPreview(form, editedExercise);
+  const labelKey = getStarterVideoName(editedExercise) ? 'replacementVideoUrl' : 'videoUrl';
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="videoUrl"
+        label={t(`exercises.fields.${labelKey}`)}
+        placeholder={t('exercises.fields.videoUrlExample')}
+        icon="link-variant"
+        inputMode="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={showPreview}
+      />
+      <AppText variant="caption" color="textMuted">
+        {t(`exercises.fields.${labelKey}Hint`)}
+      </AppText>
+      {previewUrl === null ? (
+        <ActionButton
+          variant="secondary"
+          size="compact"
+          icon="play"
+          label={t('exercises.fields.preview')}
+          onPress={showPreview}
+        />
+      ) : (
+        <ExerciseVideo videoUrl={previewUrl} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Exercise } from '@varco/domain/training/exercise';
+import {
+  createExerciseFormSchema,
+  getExerciseFormValues,
+  type ExerciseContent,
+  type ExerciseFormValues,
+} from '@varco/domain/training/exerciseForm';
+import { useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/showToast';
+import { generateUuid } from '@/services/random';
+
+import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
+import { useCallable } from '../useCallable';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { useSchemaForm } from '../useSchemaForm';
+
+export type ExerciseForm = UseFormReturn<ExerciseFormValues, unknown, ExerciseContent>;
+
+interface ExerciseEditorState {
+  form: ExerciseForm;
+  submission: FormSubmission;
+}
+
+/** Saves to `editedExercise`, or creates an exercise without one, and then closes the screen. */
+export function useExerciseEditor(editedExercise?: Exercise): ExerciseEditorState {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutateAsync: saveExercise, isSuccess: isSaved } = useCallable('saveExercise');
+  // Every attempt sends the same id, so a retry after a lost reply creates no duplicate.
+  const [id] = useState(() => editedExercise?.id ?? generateUuid());
+  const form = useSchemaForm(
+    createExerciseFormSchema(editedExercise),
+    getExerciseFormValues(editedExercise),
+  );
+
+  // Navigation waits for the render that releases the guard.
+  useDiscardGuard(form.formState.isDirty && !isSaved);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [navigation, isSaved]);
+
+  async function saveContent(content: ExerciseContent): Promise<void> {
+    await saveExercise({ ...content, id, isArchived: editedExercise?.isArchived ?? false });
+    const title = t(editedExercise ? 'exercises.editor.updated' : 'exercises.editor.created');
+    showToast({ tone: 'success', title });
+  }
+
+  return { form, submission: useFormSubmission(form, saveContent) };
+}
