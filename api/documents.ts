@@ -4,11 +4,15 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
 import { awaitResponse } from './awaitResponse';
+
+/** The document after which a page starts, or null for the first page. */
+export type PageCursor = QueryDocumentSnapshot | null;
 
 function getDocumentFields(snapshot: DocumentSnapshot): unknown {
   return { ...snapshot.data(), id: snapshot.id };

@@ -10,11 +10,10 @@ import {
   where,
   type Query,
   type QueryConstraint,
-  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
 import { awaitResponse } from './awaitResponse';
-import { parseDocuments } from './documents';
+import { parseDocuments, type PageCursor } from './documents';
 import type { FirebaseClients } from './firebaseClients';
 import { observeDocuments, type Observable } from './observables';
 
@@ -27,18 +26,16 @@ export interface MemberSearchCriteria {
   status: MemberStatus | null;
 }
 
-export type MemberCursor = QueryDocumentSnapshot | null;
-
 export interface MemberPage {
   members: Member[];
   /** Null after the last page. */
-  nextCursor: MemberCursor;
+  nextCursor: PageCursor;
 }
 
 function buildSearchQuery(
   { firestore }: FirebaseClients,
   { centreId, terms, status }: MemberSearchCriteria,
-  cursor: MemberCursor,
+  cursor: PageCursor,
 ): Query {
   const constraints: QueryConstraint[] = [where('centreId', '==', centreId), orderBy('sortName')];
   if (terms.length > 0) {
@@ -56,7 +53,7 @@ function buildSearchQuery(
 export async function searchMembers(
   firebase: FirebaseClients,
   criteria: MemberSearchCriteria,
-  cursor: MemberCursor,
+  cursor: PageCursor,
   signal?: AbortSignal,
 ): Promise<MemberPage> {
   const pageQuery = buildSearchQuery(firebase, criteria, cursor);

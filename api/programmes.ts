@@ -1,3 +1,4 @@
+import type { Member } from '@varco/domain/accounts/member';
 import { programmeSchema, type Programme } from '@varco/domain/training/programme';
 import {
   collection,
@@ -9,11 +10,10 @@ import {
   where,
   type Query,
   type QueryConstraint,
-  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
 
 import { awaitResponse } from './awaitResponse';
-import { fetchDocuments, parseDocuments } from './documents';
+import { fetchDocuments, parseDocuments, type PageCursor } from './documents';
 import type { FirebaseClients } from './firebaseClients';
 import { createMemberLoader } from './memberLoader';
 import { observeDocuments, type Observable } from './observables';
@@ -29,15 +29,13 @@ export interface ProgrammeCriteria {
 
 export interface ProgrammeRow {
   programme: Programme;
-  memberName: string;
+  member: Member;
 }
-
-export type ProgrammeCursor = QueryDocumentSnapshot | null;
 
 interface ProgrammePage {
   rows: ProgrammeRow[];
   /** Null after the last page. */
-  nextCursor: ProgrammeCursor;
+  nextCursor: PageCursor;
 }
 
 function buildProgrammeQuery(
@@ -75,7 +73,7 @@ export async function fetchActiveProgramme(
 export async function fetchProgrammePage(
   firebase: FirebaseClients,
   criteria: ProgrammeCriteria,
-  cursor: ProgrammeCursor,
+  cursor: PageCursor,
 ): Promise<ProgrammePage> {
   const constraints: QueryConstraint[] = [orderBy('updatedAt', 'desc'), limit(PROGRAMME_PAGE_SIZE)];
   if (cursor) constraints.push(startAfter(cursor));
@@ -87,7 +85,7 @@ export async function fetchProgrammePage(
   const membersById = await loadMembers([...new Set(programmes.map(({ memberId }) => memberId))]);
   const rows = programmes.flatMap((programme) => {
     const member = membersById.get(programme.memberId);
-    return member ? [{ programme, memberName: member.name }] : [];
+    return member ? [{ programme, member }] : [];
   });
   return { rows, nextCursor: snapshot.docs[PROGRAMME_PAGE_SIZE - 1] ?? null };
 }

@@ -6,12 +6,14 @@ import { controlSize, cornerRadius, getToneFill, spacingScale } from '@/theme';
 
 import { AppText } from './AppText';
 import { FeedbackPressable } from './FeedbackPressable';
+import { Icon } from './Icon';
 import { SurfaceCard } from './SurfaceCard';
 
 interface SegmentedControlProps<Value extends string | number> {
   /** Names the group for screen readers; not drawn. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** `errorLabel` marks a segment whose content is invalid, and names it for screen readers. */
+  options: readonly { value: Value; label: string; errorLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   labelStyle?: StyleProp<TextStyle>;
@@ -60,12 +62,14 @@ export function SegmentedControl<Value extends string | number>({
               <FeedbackPressable
                 key={option.value}
                 role="tab"
+                aria-label={option.errorLabel}
                 aria-selected={isSelected}
                 onPress={() => handleSelect(option.value)}
                 onLayout={({ nativeEvent }) => storeOffset(option.value, nativeEvent.layout.x)}
                 style={styles.segment}
               >
                 <View style={[styles.indicator, isSelected && styles.selected]}>
+                  {option.errorLabel ? <Icon name="alert-circle" size={14} color="danger" /> : null}
                   <AppText
                     variant="label"
                     color={isSelected ? 'accentLight' : 'textSecondary'}
@@ -97,6 +101,8 @@ const styles = StyleSheet.create({
   },
   indicator: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadius.field - spacingScale.xs,

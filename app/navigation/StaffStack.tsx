@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { ExerciseEditorScreen } from '@/app/screens/staff/exercises/ExerciseEditorScreen';
 import { ExerciseLibraryScreen } from '@/app/screens/staff/exercises/ExerciseLibraryScreen';
 import { MemberRecordScreen } from '@/app/screens/staff/members/MemberRecordScreen';
+import { ProgrammeEditorScreen } from '@/app/screens/staff/programmes/ProgrammeEditorScreen';
+import { ProgrammeMemberPickerScreen } from '@/app/screens/staff/programmes/ProgrammeMemberPickerScreen';
 import { LessonRosterScreen } from '@/app/screens/staff/roster/LessonRosterScreen';
 import { StaffBookingScreen } from '@/app/screens/staff/roster/StaffBookingScreen';
 import { LessonEditorScreen } from '@/app/screens/staff/timetable/LessonEditorScreen';
@@ -24,6 +26,8 @@ export function StaffStack(): ReactElement {
       <Stack.Screen name="LessonEditor" getComponent={() => LessonEditorScreen} />
       <Stack.Screen name="ExerciseLibrary" getComponent={() => ExerciseLibraryScreen} />
       <Stack.Screen name="ExerciseEditor" getComponent={() => ExerciseEditorScreen} />
+      <Stack.Screen name="ProgrammeMemberPicker" getComponent={() => ProgrammeMemberPickerScreen} />
+      <Stack.Screen name="ProgrammeEditor" getComponent={() => ProgrammeEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { MemberSearchScreen } from '@/app/screens/staff/members/MemberSearchScreen';
+import { ProgrammesScreen } from '@/app/screens/staff/programmes/ProgrammesScreen';
 import { RegistrationsScreen } from '@/app/screens/staff/registrations/RegistrationsScreen';
 import { TimetableScreen } from '@/app/screens/staff/timetable/TimetableScreen';
 
@@ -19,6 +20,7 @@ export function StaffTabs(): ReactElement {
       <Tabs.Screen name="Registrations" component={RegistrationsScreen} />
       <Tabs.Screen name="MemberSearch" getComponent={() => MemberSearchScreen} />
       <Tabs.Screen name="Timetable" getComponent={() => TimetableScreen} />
+      <Tabs.Screen name="Programmes" getComponent={() => ProgrammesScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -15,6 +15,7 @@ export interface FormSubmission {
 export function useFormSubmission<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   sendRequest: (values: Output) => Promise<void>,
+  onInvalid?: SubmitErrorHandler<Input>,
 ): FormSubmission {
   const getErrorMessage = useErrorMessage();
   const { mutate, isPending, error } = useMutation({ mutationFn: sendRequest });
@@ -26,7 +27,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
 
   function submitForm(): void {
     // The return key stays enabled while the submit button is busy.
-    if (!isPending) void form.handleSubmit(submitValues)();
+    if (!isPending) void form.handleSubmit(submitValues, onInvalid)();
   }
 
   return { submitForm, isSubmitting: isPending, errorMessage: error && getErrorMessage(error) };

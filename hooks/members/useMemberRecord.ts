@@ -2,11 +2,13 @@ import type { Device } from '@varco/domain/access/device';
 import { sortDevicesByState } from '@varco/domain/access/deviceOrder';
 import type { Presence } from '@varco/domain/access/presence';
 import type { Member } from '@varco/domain/accounts/member';
+import type { Programme } from '@varco/domain/training/programme';
 
 import { observeMemberDevices } from '@/api/devices';
 import { observeRecentPresences } from '@/api/presences';
 import { observeSessionDocument } from '@/api/sessionDocuments';
 
+import { useActiveProgramme } from '../programmes/useActiveProgramme';
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
@@ -15,6 +17,7 @@ import { useSession } from '../useSession';
 interface MemberRecord extends Omit<LiveQuery<unknown>, 'data'> {
   member: Member | null | undefined;
   devices: Device[] | undefined;
+  programme: Programme | null | undefined;
   presences: Presence[] | undefined;
 }
 
@@ -33,13 +36,15 @@ export function useMemberRecord(memberId: string): MemberRecord {
     ['recentPresences', centreId, memberId],
     observeRecentPresences(firebase, centreId, memberId),
   );
+  const programme = useActiveProgramme(memberId);
 
-  const queries = [member, devices, presences];
+  const queries = [member, devices, programme, presences];
   const failedQueries = queries.filter((query) => query.error !== null);
 
   return {
     member: member.data,
     devices: devices.data && sortDevicesByState(devices.data),
+    programme: programme.data,
     presences: presences.data,
     isLoading: queries.some((query) => query.isLoading),
     error: failedQueries[0]?.error ?? null,

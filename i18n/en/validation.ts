@@ -7,6 +7,8 @@ export const validation = {
   tooLong: 'Use at most {{limit, number}} characters.',
   tooSmall: 'The minimum is {{limit, number}}.',
   tooBig: 'The maximum is {{limit, number}}.',
+  emptyDay: 'Every day needs at least one exercise.',
+  invalidReps: 'Enter 1 to 1,000, a range like 8-12, or “max”.',
   invalidInteger: 'Use digits only, like 12.',
   invalidDecimal: 'Enter a number, like 12.5.',
   tooManyFractionDigits: 'Use at most {{limit, number}} decimals and no thousands separator.',

@@ -8,6 +8,8 @@ export const validation: typeof source = {
   tooLong: 'Usa al massimo {{limit, number}} caratteri.',
   tooSmall: 'Il minimo è {{limit, number}}.',
   tooBig: 'Il massimo è {{limit, number}}.',
+  emptyDay: 'Ogni giorno deve avere almeno un esercizio.',
+  invalidReps: 'Inserisci da 1 a 1000, un intervallo come 8-12 o “max”.',
   invalidInteger: 'Usa solo cifre, ad esempio 12.',
   invalidDecimal: 'Inserisci un numero, ad esempio 12,5.',
   tooManyFractionDigits: 'Usa al massimo {{limit, number}} decimali, senza separare le migliaia.',

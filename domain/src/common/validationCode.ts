@@ -6,6 +6,8 @@ export type ValidationCode =
   | 'invalidCardNumber'
   | 'invalidHttpsUrl'
   | 'tooManySets'
+  | 'emptyDay'
+  | 'invalidReps'
   | 'invalidInteger'
   | 'invalidDecimal'
   | 'tooManyFractionDigits'

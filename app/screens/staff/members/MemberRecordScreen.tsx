@@ -9,6 +9,7 @@ import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useMemberRecord } from '@/hooks/members/useMemberRecord';
 
+import { MemberProgramme } from '../programmes/MemberProgramme';
 import { MemberDevices } from './MemberDevices';
 import { MemberPresences } from './MemberPresences';
 import { MemberSummary, MemberSummaryPlaceholder } from './MemberSummary';
@@ -19,7 +20,8 @@ export function MemberRecordScreen({
 }: ScreenProps<'MemberRecord'>): ReactElement {
   const { t } = useTranslation();
   const { memberId } = route.params;
-  const { member, devices, presences, isLoading, error, retryQuery } = useMemberRecord(memberId);
+  const { member, devices, programme, presences, isLoading, error, retryQuery } =
+    useMemberRecord(memberId);
 
   return (
     <ScrollScreen
@@ -42,6 +44,7 @@ export function MemberRecordScreen({
         <>
           <MemberSummary member={member} />
           {devices && <MemberDevices member={member} devices={devices} />}
+          {programme !== undefined && <MemberProgramme member={member} programme={programme} />}
           {presences && <MemberPresences presences={presences} />}
         </>
       )}
