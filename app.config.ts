@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.varco.mobile';
 const BACKGROUND_COLOR = '#0e1117';
 const ACCENT_COLOR = '#f97316';
+const ASYNC_STORAGE_LIMIT_MB = 200;
 
 const ENGLISH_PERMISSION_TEXTS = {
   NSBluetoothAlwaysUsageDescription:
@@ -57,4 +59,16 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Android's default limit is 6 MB, which years of records exceed. Every save then fails. */
+function withAsyncStorageLimit(baseConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(baseConfig, (gradleConfig) => {
+    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ASYNC_STORAGE_LIMIT_MB),
+    );
+    return gradleConfig;
+  });
+}
+
+export default withAsyncStorageLimit(config);
