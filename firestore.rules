@@ -117,9 +117,14 @@ service cloud.firestore {
       return value is number && value >= minimum && value <= maximum;
     }
 
-    // The schemas count code points, and size() counts UTF-16 units: up to 2 for each code point.
-    function isText(value, maxCodePointCount) {
-      return value is string && value.size() <= 2 * maxCodePointCount;
+    // A pattern counts code points, as the schemas do. size() would count an emoji twice.
+    function isShortText(value) {
+      return value is string && value.matches('.{1,80}');
+    }
+
+    // The pattern recounts a text whose size() is over the limit. RE2 repeats at most 1,000 times.
+    function isLongText(value) {
+      return value is string && (value.size() <= 2000 || value.matches('(?s).{1000}.{0,1000}'));
     }
 
     function isDocumentId(value) {
@@ -160,8 +165,7 @@ service cloud.firestore {
           && isDocumentId(data.programmeId)
           && data.dayIndex is int
           && data.dayIndex >= 0
-          && isText(data.name, 80)
-          && data.name != '';
+          && isShortText(data.name);
       }
 
       function isDiaryEntry(data) {
@@ -169,7 +173,7 @@ service cloud.firestore {
           && hasContentKeys(data, ['date', 'createdAt', 'note', 'sets', 'programmeDay'])
           && isCalendarDate(data.date)
           && data.createdAt is timestamp
-          && isText(data.note, 2000)
+          && isLongText(data.note)
           && isSetList(data.sets)
           && (data.programmeDay == null || isProgrammeDay(data.programmeDay));
       }

@@ -9,6 +9,7 @@ import {
 } from '@/tests/support/records/noteFixtures';
 
 import { INITIAL_RETRY_DELAY_MS } from './retryingTask';
+import { STALE_TIME_MS } from './syncEngine';
 
 const SERVER_NOTES = ['a', 'b', 'c', 'd', 'e'].map((id) => createNote(id));
 const NETWORK_ERROR = new BackendError('networkUnavailable', 'connection reset');
@@ -124,4 +125,36 @@ it('stores nothing from a download that answers after the synced data was cleare
   await flushPromises();
 
   expect(await phone.storage.getAllKeys()).toEqual([]);
+});
+
+describe('refreshStaleRecords', () => {
+  beforeEach(async () => {
+    await phone.engine.refreshRecords();
+    remote.downloadPage.mockClear();
+  });
+
+  it('sends no request within STALE_TIME_MS of a download', async () => {
+    await jest.advanceTimersByTimeAsync(STALE_TIME_MS - 1);
+
+    await phone.engine.refreshStaleRecords();
+
+    expect(remote.downloadPage).not.toHaveBeenCalled();
+  });
+
+  it('sends one request for several simultaneous callers', async () => {
+    await jest.advanceTimersByTimeAsync(STALE_TIME_MS);
+
+    await Promise.all([phone.engine.refreshStaleRecords(), phone.engine.refreshStaleRecords()]);
+
+    expect(remote.downloadPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('retries a failed download at once', async () => {
+    remote.downloadPage.mockRejectedValueOnce(NETWORK_ERROR);
+    await phone.engine.refreshRecords();
+
+    await phone.engine.refreshStaleRecords();
+
+    expect(remote.downloadPage).toHaveBeenCalledTimes(2);
+  });
 });

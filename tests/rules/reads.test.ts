@@ -36,6 +36,8 @@ describe('get', () => {
     ['readers/reader', CENTRE_USERS],
     ['lessons/lesson', CENTRE_USERS],
     ['bookings/lesson_owner', ['owner', 'staff']],
+    ['exercises/exercise', CENTRE_USERS],
+    ['programmes/programme', ['owner', 'staff']],
     ['memberLocks/owner', []],
     ['credentials/device', []],
     ['cardNumbers/card', []],
@@ -75,8 +77,8 @@ describe('get of a missing document', () => {
     },
   );
 
-  it('allows another member only for staff', async () => {
-    const callers = await listCallersWithAccess((firestore) => firestore.doc('members/missing'));
+  it.each(['members/missing', 'programmes/missing'])('allows %s only for staff', async (path) => {
+    const callers = await listCallersWithAccess((firestore) => firestore.doc(path));
 
     expect(callers).toEqual(['staff', 'otherCentreStaff']);
   });
@@ -103,6 +105,8 @@ describe('list', () => {
     ['readers', CENTRE_USERS],
     ['lessons', CENTRE_USERS],
     ['bookings', ['staff']],
+    ['exercises', CENTRE_USERS],
+    ['programmes', ['staff']],
     ['credentials', []],
     ['cardNumbers', []],
     ['readerTokens', []],
@@ -118,6 +122,7 @@ describe('list', () => {
     ['devices', ['owner']],
     ['presences', ['owner']],
     ['bookings', ['owner']],
+    ['programmes', ['owner']],
     ['credentials', []],
     ['cardNumbers', []],
   ])('allows %s by memberId only for %j', async (collectionName, expectedCallers) => {

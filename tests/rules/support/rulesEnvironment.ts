@@ -29,7 +29,7 @@ export const CALLER_NAMES = [...Object.keys(ACCOUNTS), 'signedOut'];
 
 const OWNER_FIELDS = { centreId: 'centre', memberId: 'owner' };
 
-/** One document of every collection, by path. `unlisted` has no rule. */
+/** One document of every collection that only the server writes, by path. `unlisted` has no rule. */
 export const DOCUMENTS = {
   'centres/centre': { name: 'Centre' },
   'users/owner': MEMBER,
@@ -39,6 +39,8 @@ export const DOCUMENTS = {
   'readers/reader': { centreId: 'centre' },
   'lessons/lesson': { centreId: 'centre', bookedCount: 1 },
   'bookings/lesson_owner': { ...OWNER_FIELDS, lessonId: 'lesson', state: 'booked' },
+  'exercises/exercise': { centreId: 'centre', isArchived: false },
+  'programmes/programme': { ...OWNER_FIELDS, active: true },
   'memberLocks/owner': { lockedAt: 0 },
   'credentials/device': { ...OWNER_FIELDS, isActive: false },
   'cardNumbers/card': OWNER_FIELDS,
@@ -71,19 +73,35 @@ export async function createRulesEnvironment() {
     clients[userId] = environment.authenticatedContext(userId, claims).firestore();
   }
 
+  async function isRequestAllowed(callerName, sendRequest) {
+    try {
+      await sendRequest(clients[callerName], callerName);
+      return true;
+    } catch (error) {
+      if (error.code !== 'permission-denied') throw error;
+      return false;
+    }
+  }
+
   /** Sends the request as every caller, and returns the names of those that the rules allow. */
   async function listAllowedCallers(sendRequest) {
     const allowedCallers = [];
     for (const callerName of CALLER_NAMES) {
-      try {
-        await sendRequest(clients[callerName], callerName);
-        allowedCallers.push(callerName);
-      } catch (error) {
-        if (error.code !== 'permission-denied') throw error;
-      }
+      if (await isRequestAllowed(callerName, sendRequest)) allowedCallers.push(callerName);
     }
     return allowedCallers;
   }
 
-  return { listAllowedCallers, closeClients: () => environment.cleanup() };
+  function insertDocument(path, data) {
+    return environment.withSecurityRulesDisabled((context) =>
+      context.firestore().doc(path).set(data),
+    );
+  }
+
+  return {
+    isRequestAllowed,
+    listAllowedCallers,
+    insertDocument,
+    closeClients: () => environment.cleanup(),
+  };
 }

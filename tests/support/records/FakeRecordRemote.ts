@@ -1,3 +1,5 @@
+import { isLaterVersion } from '@varco/domain/common/recordVersion';
+
 const PAGE_SIZE = 2;
 
 /** An in-memory server on which the last edit wins. Its methods are Jest mocks. */
@@ -7,7 +9,7 @@ export class FakeRecordRemote {
 
   writeRecord = (record) => {
     const serverRecord = this.documentsById.get(record.id)?.record;
-    if (serverRecord && serverRecord.updatedAt >= record.updatedAt) return serverRecord;
+    if (!isLaterVersion(record, serverRecord)) return serverRecord;
     this.writeCount += 1;
     this.documentsById.set(record.id, { record, syncedAt: this.writeCount });
     return record;
