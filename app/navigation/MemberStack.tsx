@@ -5,6 +5,7 @@ import { DiaryHistoryScreen } from '@/app/screens/member/diary/DiaryHistoryScree
 import { DiarySummaryScreen } from '@/app/screens/member/diary/DiarySummaryScreen';
 import { ExerciseDetailScreen } from '@/app/screens/member/exercise/ExerciseDetailScreen';
 import { PresenceHistoryScreen } from '@/app/screens/member/presences/PresenceHistoryScreen';
+import { DiaryEntryScreen } from '@/app/screens/member/workout/DiaryEntryScreen';
 import { useMemberRuntime } from '@/hooks/useMemberRuntime';
 
 import { HomeTabs } from './HomeTabs';
@@ -21,6 +22,7 @@ export function MemberStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="PresenceHistory" getComponent={() => PresenceHistoryScreen} />
+      <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />
       <Stack.Screen name="DiaryHistory" getComponent={() => DiaryHistoryScreen} />
       <Stack.Screen name="DiarySummary" getComponent={() => DiarySummaryScreen} />
       <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />

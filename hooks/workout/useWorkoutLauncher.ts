@@ -44,7 +44,7 @@ export function useWorkoutLauncher(): WorkoutLauncher {
   function confirmReplacement(): Promise<boolean> {
     return requestConfirmation({
       title: t('workout.replaceDialog.title'),
-      message: t('workout.replaceDialog.message', { title: title ?? t('workout.freeWorkout') }),
+      message: t('workout.replaceDialog.message', { title: title ?? t('training.freeWorkout') }),
       confirmLabel: t('workout.replaceDialog.confirm'),
       cancelLabel: t('workout.replaceDialog.cancel'),
       isDestructive: true,

@@ -1,11 +1,8 @@
 export const workout = {
-  freeWorkout: 'Free workout',
   todayDate: 'Today, {{date}}',
   setProgress_one: '{{doneSetCount}} of {{count}} set',
   setProgress_other: '{{doneSetCount}} of {{count}} sets',
   setProgressLabel: 'Sets done',
-  newBest: 'New best',
-  unknownExercise: 'Exercise',
   columns: { set: 'Set', lastTime: 'Last time', load: 'kg', reps: 'Reps' },
   set: {
     name: '{{exerciseName}}, set {{setNumber}}',

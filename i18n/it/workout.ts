@@ -1,13 +1,10 @@
 import type { workout as source } from '../en/workout';
 
 export const workout: typeof source = {
-  freeWorkout: 'Allenamento libero',
   todayDate: 'Oggi, {{date}}',
   setProgress_one: '{{doneSetCount}} di {{count}} serie',
   setProgress_other: '{{doneSetCount}} di {{count}} serie',
   setProgressLabel: 'Serie completate',
-  newBest: 'Nuovo record',
-  unknownExercise: 'Esercizio',
   columns: { set: 'Serie', lastTime: 'Prec.', load: 'kg', reps: 'Rip.' },
   set: {
     name: '{{exerciseName}}, serie {{setNumber}}',

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '@/components/ActionButton';
+import { useDraftExit } from '@/hooks/workout/useDraftExit';
+import { useDraftSave } from '@/hooks/workout/useDraftSave';
+
+import { UntickedSetsDialog } from './UntickedSetsDialog';
+
+export function WorkoutSaveButton(): ReactElement {
+  const { t } = useTranslation();
+  const { saveState, requestSave, answerUntickedSets } = useDraftSave();
+  const isSaved = saveState.phase === 'saved';
+  useDraftExit(isSaved);
+
+  return (
+    <>
+      <ActionButton
+        size="compact"
+        label={t('common.save')}
+        isLoading={saveState.phase === 'saving' || isSaved}
+        onPress={requestSave}
+      />
+      {saveState.phase === 'confirming' && (
+        <UntickedSetsDialog {...saveState.setCounts} onAnswer={answerUntickedSets} />
+      )}
+    </>
+  );
+}
