@@ -75,7 +75,7 @@ export function getDayValues({ name, items }: ProgrammeDay, locale: string): Day
       exerciseId,
       sets: String(sets),
       reps,
-      loadKg: formatNumberInput(loadKg, locale),
+      loadKg: loadKg === null ? '' : formatNumberInput(loadKg, locale),
       restSec: String(restSec),
     })),
   };
