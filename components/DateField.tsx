@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,10 @@ interface DateFieldProps extends FieldProps {
   today: string;
   minDate?: string;
   maxDate?: string;
+  /** Replaces the full date as the field's text. */
+  valueText?: string;
+  /** Takes half of the row. The calendar expands below both fields. */
+  adjacentField?: ReactNode;
 }
 
 /** The calendar expands below the field, so inside a `BottomSheet` it needs no second modal. */
@@ -26,6 +30,8 @@ export function DateField({
   today,
   minDate,
   maxDate,
+  valueText,
+  adjacentField,
   style,
   ...frameProps
 }: DateFieldProps): ReactElement {
@@ -46,14 +52,23 @@ export function DateField({
 
   return (
     <View style={[styles.field, style]}>
-      <FieldFrame icon="calendar-blank-outline" {...frameProps} isFocused={isExpanded}>
-        <FieldTrigger
-          label={frameProps.label}
-          valueText={selectedDay.toLocaleString(DateTime.DATE_HUGE)}
-          isExpanded={isExpanded}
-          onPress={handleToggle}
-        />
-      </FieldFrame>
+      <View style={styles.row}>
+        <FieldFrame
+          style={styles.column}
+          icon="calendar-blank-outline"
+          {...frameProps}
+          isFocused={isExpanded}
+        >
+          <FieldTrigger
+            label={frameProps.label}
+            hasChevron={!adjacentField}
+            valueText={valueText ?? selectedDay.toLocaleString(DateTime.DATE_HUGE)}
+            isExpanded={isExpanded}
+            onPress={handleToggle}
+          />
+        </FieldFrame>
+        {adjacentField ? <View style={styles.column}>{adjacentField}</View> : null}
+      </View>
       {isExpanded && (
         <MonthCalendar
           month={visibleMonth}
@@ -71,4 +86,6 @@ export function DateField({
 
 const styles = StyleSheet.create({
   field: { gap: spacingScale.sm },
+  row: { flexDirection: 'row', gap: spacingScale.md },
+  column: { flex: 1 },
 });

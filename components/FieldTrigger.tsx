@@ -12,6 +12,7 @@ interface FieldTriggerProps {
   label: string;
   valueText: string;
   isPlaceholder?: boolean;
+  hasChevron?: boolean;
   isExpanded: boolean;
   onPress: () => void;
 }
@@ -21,6 +22,7 @@ export function FieldTrigger({
   label,
   valueText,
   isPlaceholder,
+  hasChevron = true,
   isExpanded,
   onPress,
 }: FieldTriggerProps): ReactElement {
@@ -35,7 +37,9 @@ export function FieldTrigger({
       <AppText color={isPlaceholder ? 'textMuted' : 'textPrimary'} style={styles.value}>
         {valueText}
       </AppText>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="textMuted" />
+      {hasChevron && (
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="textMuted" />
+      )}
     </FeedbackPressable>
   );
 }

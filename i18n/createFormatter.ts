@@ -14,6 +14,8 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   /** January 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** January */
+  month: { month: 'long' },
   /** Sat */
   weekday: { weekday: 'short' },
   /** 9 */

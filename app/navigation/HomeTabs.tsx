@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BadgeScreen } from '@/app/screens/member/badge/BadgeScreen';
 import { LessonsScreen } from '@/app/screens/member/lessons/LessonsScreen';
+import { ProgressScreen } from '@/app/screens/member/progress/ProgressScreen';
 import { TrainingScreen } from '@/app/screens/member/training/TrainingScreen';
 
 import type { HomeTabParams } from './routes';
@@ -19,6 +20,7 @@ export function HomeTabs(): ReactElement {
       <Tabs.Screen name="Badge" component={BadgeScreen} />
       <Tabs.Screen name="Lessons" getComponent={() => LessonsScreen} />
       <Tabs.Screen name="Training" getComponent={() => TrainingScreen} />
+      <Tabs.Screen name="Progress" getComponent={() => ProgressScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,1 +1,82 @@
-export const progress = {};
+export const progress = {
+  title: 'Progress',
+  lastMeasured: 'Last measured {{date}}',
+  addMeasurement: 'Add measurement',
+  range: 'Period',
+  rangeOption: '{{monthCount}} months',
+  metricSelector: 'Measure to chart',
+  metrics: {
+    weightKg: 'Weight',
+    muscleMassKg: 'Muscle mass',
+    fatMassKg: 'Fat mass',
+    bodyFatPct: 'Body fat',
+  },
+  notMeasured: 'not measured yet',
+  change: 'change {{change}}',
+  loadError: 'Couldn’t load all your progress.',
+  refreshError: 'Couldn’t check for newer entries.',
+  offline: 'You’re offline. What you add is kept on this phone and syncs later.',
+  empty: {
+    title: 'See how your body changes',
+    message: 'Start with your weight today. Add muscle and fat mass too, if you know them.',
+    action: 'Add your first measurement',
+  },
+  notLoaded: {
+    title: 'Your history hasn’t loaded',
+    message: 'You can still add a measurement. It’s kept on this phone and syncs later.',
+    action: 'Add a measurement',
+  },
+  chart: {
+    changeSince: '{{amount}} since {{month}}',
+    noChangeSince: 'No change since {{month}}',
+    summary_one: '{{name}} chart, one point: {{last}}.',
+    summary_other: '{{name}} chart, {{count}} points: from {{first}} to {{last}}.',
+    emptyRange:
+      'Nothing in the last {{monthCount}} months. Add a measurement to pick up your trend.',
+    neverMeasured: 'Fill in this value in your next measurement to see its chart.',
+  },
+  weekly: {
+    thisWeek: 'This week',
+    notLoaded: 'Not loaded',
+    expandHint: 'Shows every week of the period',
+    previousWeek: 'Previous week',
+    nextWeek: 'Next week',
+    visits: {
+      title: 'Weekly visits',
+      value_one: '{{count}} visit',
+      value_other: '{{count}} visits',
+      summary:
+        'An average of {{average, number(maximumFractionDigits: 1)}} a week over {{weekCount}} weeks. Each day at the centre counts as one visit.',
+    },
+    volume: {
+      title: 'Weekly volume',
+      value: '{{count, number}} kg',
+      summary:
+        'An average of {{average, number(maximumFractionDigits: 0)}} kg a week over {{weekCount}} weeks. Volume is reps × load, added up over your sets.',
+    },
+  },
+  list: {
+    title: 'Measurements',
+    muscleMassKg: 'Muscle {{value}}',
+    fatMassKg: 'Fat {{value}}',
+    bodyFatPct: '{{value}}\u00a0body\u00a0fat',
+  },
+  form: {
+    editTitle: 'Edit measurement',
+    date: 'Date',
+    weightKg: 'Weight',
+    muscleMassKg: 'Muscle mass (optional)',
+    fatMassKg: 'Fat mass (optional)',
+    bodyFatPct: 'Body fat (optional)',
+    bodyFatHint: 'Worked out from fat mass',
+    derivedBodyFat: '{{value}} (from fat mass)',
+    saved: 'Measurement saved',
+  },
+  deletion: {
+    action: 'Delete measurement',
+    title: 'Delete this measurement?',
+    message: '{{weight}} on {{date}} will be removed from your charts. This can’t be undone.',
+    confirm: 'Delete',
+    deleted: 'Measurement deleted',
+  },
+};

@@ -15,6 +15,10 @@ export const validation = {
   nonexistentTime: 'The clocks go forward that night and skip this time.',
   invalidDate: 'Enter a real date, with a four-digit year.',
   dateInFuture: 'The date can’t be in the future.',
+  massExceedsWeight: 'This mass can’t be more than your weight.',
+  massSumExceedsWeight: 'Muscle and fat add up to {{sum, number}} kg, more than your weight.',
+  derivedBodyFatOutOfRange:
+    'This fat mass is {{bodyFatPct, number}}% of your weight. Body fat must be 2–70%.',
   invalidTimezone: 'Choose a time zone, such as Europe/Rome.',
   invalidHttpsUrl: 'Enter a full link that starts with https://',
   tooManySets: 'A day can have at most {{limit, number}} sets.',

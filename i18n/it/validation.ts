@@ -16,6 +16,10 @@ export const validation: typeof source = {
   nonexistentTime: 'Quella notte scatta l’ora legale e questo orario non esiste.',
   invalidDate: 'Inserisci una data reale, con l’anno a quattro cifre.',
   dateInFuture: 'La data non può essere nel futuro.',
+  massExceedsWeight: 'Questa massa non può superare il tuo peso.',
+  massSumExceedsWeight: 'Muscoli e grasso insieme fanno {{sum, number}} kg, più del tuo peso.',
+  derivedBodyFatOutOfRange:
+    'Con questa massa grassa il grasso corporeo risulta {{bodyFatPct, number}}%: deve essere tra 2 e 70%.',
   invalidTimezone: 'Scegli un fuso orario, ad esempio Europe/Rome.',
   invalidHttpsUrl: 'Inserisci un link completo che inizi con https://',
   tooManySets: 'Un giorno può avere al massimo {{limit, number}} serie.',

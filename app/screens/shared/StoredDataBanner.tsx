@@ -7,7 +7,7 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 
 interface StoredDataBannerProps {
   /** The translation group that has the keys `loadError`, `refreshError` and `offline`. */
-  keyPrefix: 'visits' | 'diary' | 'training.banner';
+  keyPrefix: 'visits' | 'progress' | 'diary' | 'training.banner';
   hasStoredData: boolean;
   onRetry: () => void;
 }

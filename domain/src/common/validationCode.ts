@@ -9,6 +9,9 @@ export type ValidationCode =
   | 'emptyDay'
   | 'invalidReps'
   | 'invalidInteger'
+  | 'massExceedsWeight'
+  | 'massSumExceedsWeight'
+  | 'derivedBodyFatOutOfRange'
   | 'invalidDecimal'
   | 'tooManyFractionDigits'
   | 'nonexistentTime';
