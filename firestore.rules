@@ -199,7 +199,8 @@ service cloud.firestore {
         return massKg == null ? 0 : massKg;
       }
 
-      // The tolerance is the form's. In floating point, 40.1 + 20.3 exceeds 60.4.
+      // In floating point, 40.1 + 20.3 exceeds 60.4. With the tolerance, the result equals that
+      // of the form, which compares whole hundredths.
       function isMassWithinWeight(data) {
         return getMassOrZero(data.muscleMassKg) + getMassOrZero(data.fatMassKg)
           <= data.weightKg + 0.000001;
