@@ -69,7 +69,11 @@ export function SegmentedControl<Value extends string | number>({
                 style={styles.segment}
               >
                 <View style={[styles.indicator, isSelected && styles.selected]}>
-                  {option.errorLabel ? <Icon name="alert-circle" size={14} color="danger" /> : null}
+                  {option.errorLabel ? (
+                    <View style={styles.errorIcon}>
+                      <Icon name="alert-circle" size={14} color="danger" />
+                    </View>
+                  ) : null}
                   <AppText
                     variant="label"
                     color={isSelected ? 'accentLight' : 'textSecondary'}
@@ -107,5 +111,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadius.field - spacingScale.xs,
   },
+  errorIcon: { marginStart: spacingScale.xs, marginEnd: -spacingScale.xs },
   selected: { backgroundColor: getToneFill('accent') },
 });
