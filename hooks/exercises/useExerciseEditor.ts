@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import type { Exercise } from '@varco/domain/training/exercise';
 import {
   createExerciseFormSchema,
@@ -49,5 +50,8 @@ export function useExerciseEditor(editedExercise?: Exercise): ExerciseEditorStat
     showToast({ tone: 'success', title });
   }
 
-  return { form, submission: useFormSubmission(form, saveContent) };
+  const submission = useFormSubmission(form, saveContent);
+  // Archiving also writes the whole exercise, so a save must not overlap that request.
+  const isSubmitting = useIsMutating() > 0;
+  return { form, submission: { ...submission, isSubmitting } };
 }

@@ -2,9 +2,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/seed/testLogins';
+import { TEST_LOGINS } from '@/dev/seed/testLogins';
 
 import { test } from './previewTest';
+import { signInAccount } from './signInAccount';
 
 async function registerMember(page: Page) {
   await page.getByRole('button', { name: 'Register' }).click();
@@ -23,12 +24,6 @@ async function readRegistrationCode(page: Page) {
   return (await codeCard.textContent()).slice(-6);
 }
 
-async function signInStaff(page: Page) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(TEST_LOGINS.staff);
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
-
 async function linkCard(page: Page, registrationCode: string) {
   await page.getByLabel('Name or code').fill(registrationCode);
   await page.getByText(registrationCode).click();
@@ -45,7 +40,7 @@ test('a member registers, is linked by staff and opens the door', async ({ openP
   const registrationCode = await readRegistrationCode(memberPage);
 
   const staffPage = await openPhone('staff');
-  await signInStaff(staffPage);
+  await signInAccount(staffPage, TEST_LOGINS.staff);
   await linkCard(staffPage, registrationCode);
 
   await expect(memberPage.getByRole('button', { name: 'Nearest' })).toBeVisible();

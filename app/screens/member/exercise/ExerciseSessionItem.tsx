@@ -19,7 +19,7 @@ interface ExerciseSessionItemProps {
 export function ExerciseSessionItem({ session, bestSet }: ExerciseSessionItemProps): ReactElement {
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatter();
-  const { formatSetWithUnit } = useTrainingFormatter();
+  const { formatSet } = useTrainingFormatter();
 
   return (
     <ListItem
@@ -29,7 +29,7 @@ export function ExerciseSessionItem({ session, bestSet }: ExerciseSessionItemPro
           {session.sets.map((set, index) => (
             <StatusChip
               key={index}
-              label={formatSetWithUnit(set)}
+              label={formatSet(set)}
               tone={set === bestSet ? 'warning' : 'neutral'}
               icon={set === bestSet ? 'trophy' : undefined}
             />

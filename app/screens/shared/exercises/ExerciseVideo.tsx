@@ -9,7 +9,6 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { useMediaUrlResolver } from '@/hooks/exercises/useMediaUrlResolver';
 import { useIsConnected } from '@/hooks/useIsConnected';
-import { palette } from '@/theme';
 
 import { LoopingVideo } from './LoopingVideo';
 
@@ -44,7 +43,7 @@ function VideoCard({ uri }: VideoCardProps): ReactElement {
     );
   }
   return (
-    <SurfaceCard isPadded={false} style={[styles.frame, styles.player]}>
+    <SurfaceCard isPadded={false} style={styles.frame}>
       <LoopingVideo uri={uri} onFailure={() => setHasFailed(true)} />
     </SurfaceCard>
   );
@@ -65,6 +64,5 @@ export function ExerciseVideo({ videoUrl }: ExerciseVideoProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 4 / 3 },
-  player: { backgroundColor: palette.raised },
   failure: { alignItems: 'center', justifyContent: 'center' },
 });
