@@ -28,6 +28,7 @@ export const progress = {
   },
   chart: {
     changeSince: '{{amount}} since {{month}}',
+    percentagePoints: '{{value}} points',
     noChangeSince: 'No change since {{month}}',
     summary_one: '{{name}} chart, one point: {{last}}.',
     summary_other: '{{name}} chart, {{count}} points: from {{first}} to {{last}}.',

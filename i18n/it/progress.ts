@@ -21,7 +21,7 @@ export const progress: typeof source = {
   empty: {
     title: 'Scopri come cambia il tuo corpo',
     message: 'Inizia dal peso di oggi. Se le conosci, aggiungi anche massa muscolare e grassa.',
-    action: 'Aggiungi la prima misurazione',
+    action: 'Aggiungi il tuo peso',
   },
   notLoaded: {
     title: 'Storico non caricato',
@@ -30,6 +30,7 @@ export const progress: typeof source = {
   },
   chart: {
     changeSince: '{{amount}} da {{month}}',
+    percentagePoints: '{{value}} punti',
     noChangeSince: 'Stabile da {{month}}',
     summary_one: 'Grafico {{name}}, un punto: {{last}}.',
     summary_other: 'Grafico {{name}}, {{count}} punti: da {{first}} a {{last}}.',

@@ -13,7 +13,7 @@ interface ChangeChipProps {
 
 export function ChangeChip({ series }: ChangeChipProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMetricValue, formatPastMonth } = useProgressFormatter();
+  const { formatMetricNumber, formatMetricValue, formatPastMonth } = useProgressFormatter();
   const { metric, change } = series;
   const [firstPoint] = series.points;
   if (change === null || !firstPoint) return null;
@@ -24,7 +24,11 @@ export function ChangeChip({ series }: ChangeChipProps): ReactElement | null {
     return <StatusChip tone={tone} label={t('progress.chart.noChangeSince', { month })} />;
   }
 
-  const amount = formatMetricValue(metric, Math.abs(change));
+  // With a percent sign, a difference of two percentages would read as a relative change.
+  const amount =
+    metric === 'bodyFatPct'
+      ? t('progress.chart.percentagePoints', { value: formatMetricNumber(Math.abs(change)) })
+      : formatMetricValue(metric, Math.abs(change));
   return (
     <StatusChip
       tone={tone}
