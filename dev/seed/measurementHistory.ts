@@ -2,6 +2,7 @@ import { addDays } from '@varco/domain/common/calendar';
 import type { RecordContent } from '@varco/domain/common/editableRecord';
 import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Measurement } from '@varco/domain/progress/measurement';
+import { computeBodyFatPct } from '@varco/domain/progress/measurementForm';
 
 /** The rows with only a weight come from bathroom scales. */
 const MEASUREMENTS = [
@@ -27,7 +28,7 @@ export function createMeasurementHistory(today: CalendarDate): RecordContent<Mea
     weightKg,
     muscleMassKg,
     fatMassKg,
-    bodyFatPct: fatMassKg === null ? null : Math.round((fatMassKg / weightKg) * 1000) / 10,
+    bodyFatPct: fatMassKg === null ? null : computeBodyFatPct(fatMassKg, weightKg),
     isBodyFatDerived: fatMassKg !== null,
   }));
 }
