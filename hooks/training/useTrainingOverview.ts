@@ -68,7 +68,7 @@ export function useTrainingOverview(): TrainingOverview {
     progress,
     exercisesById: exercisesQuery.exercisesById,
     recentDiary: { ...diary, entries: recentEntries.slice(0, RECENT_ENTRY_COUNT) },
-    isLoading: diary.isLoading || queries.some(({ isLoading }) => isLoading),
+    isLoading: programme ? diary.isLoading || exercisesQuery.isLoading : programmeQuery.isLoading,
     hasError:
       queries.some(({ error }) => error !== null) || (hasFullHistory && diary.error !== null),
     hasStoredData: queries.every(({ data }) => data !== undefined),

@@ -1,5 +1,5 @@
 export const training = {
-  kilograms: '{{value}} kg',
+  kilograms: '{{value}}\u00a0kg',
   bodyWeight: 'body weight',
   repCount_one: '{{count}} rep',
   repCount_other: '{{count}} reps',

@@ -1,7 +1,7 @@
 import type { training as source } from '../en/training';
 
 export const training: typeof source = {
-  kilograms: '{{value}} kg',
+  kilograms: '{{value}}\u00a0kg',
   bodyWeight: 'corpo libero',
   repCount_one: '{{count}} rip.',
   repCount_other: '{{count}} rip.',
@@ -11,7 +11,7 @@ export const training: typeof source = {
   exerciseCount_other: '{{count}} esercizi',
   unknownExercise: 'Esercizio',
   freeWorkout: 'Allenamento libero',
-  newBest: 'Nuovo record',
+  newBest: 'Record',
   programmeWeek: '{{title}} · settimana {{weekNumber}}',
   programmeStart: '{{title}} · inizio: {{date}}',
   daySelector: 'Giorni della scheda',
@@ -37,6 +37,6 @@ export const training: typeof source = {
   banner: {
     loadError: 'Impossibile caricare tutti i dati di allenamento.',
     refreshError: 'Impossibile aggiornare i dati. Vedi quelli salvati sul telefono.',
-    offline: 'Sei offline. Gli allenamenti restano sul telefono e verranno inviati più tardi.',
+    offline: 'Sei offline. Gli allenamenti verranno inviati più tardi.',
   },
 };
