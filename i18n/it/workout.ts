@@ -2,8 +2,8 @@ import type { workout as source } from '../en/workout';
 
 export const workout: typeof source = {
   todayDate: 'Oggi, {{date}}',
-  setProgress_one: '{{doneSetCount}} di {{count}} serie',
-  setProgress_other: '{{doneSetCount}} di {{count}} serie',
+  setProgress_one: '{{doneSetCount}} serie su {{count}}',
+  setProgress_other: '{{doneSetCount}} serie su {{count}}',
   setProgressLabel: 'Serie completate',
   columns: { set: 'Serie', lastTime: 'Prec.', load: 'kg', reps: 'Rip.' },
   set: {

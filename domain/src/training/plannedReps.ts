@@ -1,6 +1,7 @@
 import { diarySetSchema } from './diaryEntry';
 
-const PER_SET_SEPARATOR = /[/,;]/;
+/** Separates values only, so that `10/side` is not a list. */
+const PER_SET_SEPARATOR = /[/,;](?=\s*(?:\d|max|amrap))/i;
 const DASH = /[-–—]/;
 const RANGE_BOUND_COUNT = 2;
 /** A duration, a distance, a percentage or a set count: `30 s`, `1:00`, `400 m`, `70%`, `3x8`. */

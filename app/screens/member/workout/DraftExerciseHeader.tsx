@@ -63,22 +63,20 @@ export function DraftExerciseHeader({
     <View style={styles.header}>
       <FeedbackPressable onPress={handleShowDetail} style={styles.summary}>
         <ExerciseThumbnail exercise={exercise} />
-        <View style={styles.text}>
-          <View style={styles.nameLine}>
+        <View style={styles.details}>
+          <View style={styles.text}>
             {isLoading ? (
               <LoadingPlaceholder width="60%" height={textStyles.bodyStrong.lineHeight} />
             ) : (
               <AppText variant="bodyStrong">{exerciseName}</AppText>
             )}
-            {hasNewBest && (
-              <StatusChip tone="warning" icon="trophy" label={t('training.newBest')} />
+            {programmeItem && (
+              <AppText variant="caption" color="textSecondary">
+                {formatPlan(programmeItem)}
+              </AppText>
             )}
           </View>
-          {programmeItem && (
-            <AppText variant="caption" color="textSecondary">
-              {formatPlan(programmeItem)}
-            </AppText>
-          )}
+          {hasNewBest && <StatusChip tone="warning" icon="trophy" label={t('training.newBest')} />}
         </View>
       </FeedbackPressable>
       <ActionMenu
@@ -94,11 +92,12 @@ export function DraftExerciseHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacingScale.md },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
-  text: { flex: 1 },
-  nameLine: {
+  details: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacingScale.xs,
+    alignItems: 'center',
+    gap: spacingScale.xs,
   },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

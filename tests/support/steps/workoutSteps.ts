@@ -1,0 +1,24 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { selectTab } from '../lessons/memberLessonScenario';
+import { pressButton, pressDialogButton } from './commonSteps';
+
+export async function startNextSession() {
+  await selectTab('Training');
+  await pressButton('Start session');
+}
+
+/** `setName` is, for example, "Back squat, set 1". */
+export function findSetCheckbox(setName: string) {
+  return screen.findByRole('checkbox', { name: setName });
+}
+
+export async function completeSet(setName: string) {
+  await userEvent.press(await findSetCheckbox(setName));
+}
+
+export async function saveDoneSets() {
+  await pressButton('Save');
+  await pressDialogButton('Drop them');
+  await screen.findByText('Workout saved');
+}
