@@ -8,9 +8,9 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import type { DiarySummary } from '@/hooks/training/useDiarySummary';
 
+import { DiaryTotals } from './DiaryTotals';
 import { ExerciseSummaryCard } from './ExerciseSummaryCard';
 import { WorkoutSavedHeader } from './WorkoutSavedHeader';
-import { WorkoutTotals } from './WorkoutTotals';
 
 interface DiarySummaryContentProps {
   summary: DiarySummary;
@@ -39,7 +39,7 @@ export function DiarySummaryContent({
         />
       )}
       {isNew && !refusalReason && <WorkoutSavedHeader newBestCount={newBestCount} />}
-      <WorkoutTotals summary={summary} />
+      <DiaryTotals summary={summary} />
       {record.note !== '' && (
         <>
           <SectionTitle title={t('diary.summary.note')} />

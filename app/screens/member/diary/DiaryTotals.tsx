@@ -10,11 +10,11 @@ import type { DiarySummary } from '@/hooks/training/useDiarySummary';
 import { useTrainingFormatter } from '@/hooks/training/useTrainingFormatter';
 import { spacingScale } from '@/theme';
 
-interface WorkoutTotalsProps {
+interface DiaryTotalsProps {
   summary: DiarySummary;
 }
 
-export function WorkoutTotals({ summary }: WorkoutTotalsProps): ReactElement {
+export function DiaryTotals({ summary }: DiaryTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatVolume } = useTrainingFormatter();
   const { sets } = summary.entry.record;
