@@ -91,6 +91,15 @@ describe('query persistence', () => {
     expect(setItemSpy).not.toHaveBeenCalled();
   });
 
+  it('writes nothing when the server repeats the restored data', async () => {
+    const setItemSpy = jest.spyOn(storage, 'setItem');
+    const { queryClient } = startClient();
+    await jest.runAllTimersAsync();
+    setPersistedData(queryClient, EXERCISES_KEY, [buildExercise()]);
+    await jest.runAllTimersAsync();
+    expect(setItemSpy).not.toHaveBeenCalled();
+  });
+
   it('cancels a queued write when the stored queries are removed', async () => {
     const { queryClient, persistence } = startClient();
     setPersistedData(queryClient, PROGRAMME_KEY, buildProgramme());

@@ -52,9 +52,13 @@ export function createQueryPersistence(
       await persistQueryClientSave({ queryClient, persister, dehydrateOptions });
     }
 
-    // `persistQueryClient` would also write whenever any other query or mutation changes.
+    // `persistQueryClient` would write on every cache event, such as a listener's repeated snapshot.
+    const lastDataByQueryHash = new Map<string, unknown>();
     return queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === 'updated' && hasPersistedData(query)) void saveQueries();
+      if (!hasPersistedData(query)) return;
+      const hasChanged = query.state.data !== lastDataByQueryHash.get(query.queryHash);
+      lastDataByQueryHash.set(query.queryHash, query.state.data);
+      if (type === 'updated' && hasChanged) void saveQueries();
     });
   }
 
