@@ -1,27 +1,30 @@
 import type { Exercise } from '@varco/domain/training/exercise';
 import { createVideoFieldSchema } from '@varco/domain/training/exerciseForm';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import type { ExerciseForm } from './useExerciseEditor';
 
 interface VideoPreview {
-  /** Null from an edit of the field until `showPreview`, so a half-typed URL is never requested. */
-  previewUrl: string | null;
+  previewUrl: string;
+  isVisible: boolean;
+  /** Shows the field's error instead when its value is invalid. */
   showPreview: () => void;
+  hidePreview: () => void;
 }
 
 export function useVideoPreview(form: ExerciseForm, editedExercise?: Exercise): VideoPreview {
-  const fieldText = useWatch({ control: form.control, name: 'videoUrl' });
-  const [requestedUrl, setRequestedUrl] = useState(editedExercise?.videoUrl ?? null);
-  const fieldUrl = createVideoFieldSchema(editedExercise).safeParse(fieldText).data ?? null;
+  const [previewUrl, setPreviewUrl] = useState('');
+  const [isVisible, setIsVisible] = useState(false);
 
   function showPreview(): void {
+    void form.trigger('videoUrl', { shouldFocus: true });
+    const result = createVideoFieldSchema(editedExercise).safeParse(form.getValues('videoUrl'));
+    if (!result.success) return;
     Keyboard.dismiss();
-    void form.trigger('videoUrl');
-    setRequestedUrl(fieldUrl);
+    setPreviewUrl(result.data);
+    setIsVisible(true);
   }
 
-  return { previewUrl: fieldUrl === requestedUrl ? fieldUrl : null, showPreview };
+  return { previewUrl, isVisible, showPreview, hidePreview: () => setIsVisible(false) };
 }

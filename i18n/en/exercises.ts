@@ -67,6 +67,7 @@ export const exercises = {
   editor: {
     createTitle: 'New exercise',
     editTitle: 'Edit exercise',
+    previewTitle: 'Video preview',
     create: 'Add to library',
     saveChanges: 'Save changes',
     created: 'Exercise added',

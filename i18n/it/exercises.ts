@@ -72,6 +72,7 @@ export const exercises: typeof source = {
   editor: {
     createTitle: 'Nuovo esercizio',
     editTitle: 'Modifica esercizio',
+    previewTitle: 'Anteprima',
     create: 'Aggiungi alla libreria',
     saveChanges: 'Salva le modifiche',
     created: 'Esercizio aggiunto',

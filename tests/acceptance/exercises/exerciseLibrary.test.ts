@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getAdminContext } from '@/dev/fixtures/adminContext';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
@@ -53,7 +53,8 @@ describe('the exercise library', () => {
   it('adds an exercise with the previewed video', async () => {
     await fillNewExercise();
     await pressButton('Preview video');
-    expect(screen.getByTestId('video-view').props.player.source).toBe(VIDEO_URL);
+    expect((await screen.findByTestId('video-view')).props.player.source).toBe(VIDEO_URL);
+    await userEvent.press(screen.getByText('Close'));
     await pressButton('Add to library');
 
     await screen.findByText('Exercise added');
@@ -117,7 +118,7 @@ describe('the exercise library', () => {
     expect(await keyValueStorage.getItem(storageKey)).toContain('Back squat');
 
     // By label, because the name "Back" also matches the rows of that muscle group.
-    fireEvent.press(screen.getByLabelText('Back'));
+    await userEvent.press(screen.getByLabelText('Back'));
     await pressTab('Members');
     await pressButton('Sign out');
     await pressDialogButton('Sign out');

@@ -52,6 +52,7 @@ function ExercisePicker({ onSelect }: ExercisePickerProps): ReactElement {
   );
 }
 
+/** Render it beside a virtualised list, not inside one, because it has a list of its own. */
 export function ExercisePickerSheet({
   isVisible,
   onClose,

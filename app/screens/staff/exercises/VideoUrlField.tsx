@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseVideo } from '@/app/screens/shared/exercises/ExerciseVideo';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/BottomSheet';
 import { FormTextField } from '@/components/FormTextField';
 import type { ExerciseForm } from '@/hooks/exercises/useExerciseEditor';
 import { useVideoPreview } from '@/hooks/exercises/useVideoPreview';
@@ -17,7 +18,7 @@ interface VideoUrlFieldProps {
 
 export function VideoUrlField({ form, editedExercise }: VideoUrlFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { previewUrl, showPreview } = useVideoPreview(form, editedExercise);
+  const { previewUrl, isVisible, showPreview, hidePreview } = useVideoPreview(form, editedExercise);
   const labelKey = getStarterVideoName(editedExercise) ? 'replacementVideoUrl' : 'videoUrl';
 
   return (
@@ -38,17 +39,20 @@ export function VideoUrlField({ form, editedExercise }: VideoUrlFieldProps): Rea
       <AppText variant="caption" color="textMuted">
         {t(`exercises.fields.${labelKey}Hint`)}
       </AppText>
-      {previewUrl === null ? (
-        <ActionButton
-          variant="secondary"
-          size="compact"
-          icon="play"
-          label={t('exercises.fields.preview')}
-          onPress={showPreview}
-        />
-      ) : (
+      <ActionButton
+        variant="secondary"
+        icon="play"
+        label={t('exercises.fields.preview')}
+        onPress={showPreview}
+      />
+      <BottomSheet
+        title={t('exercises.editor.previewTitle')}
+        isVisible={isVisible}
+        onClose={hidePreview}
+      >
         <ExerciseVideo videoUrl={previewUrl} />
-      )}
+        <ActionButton variant="secondary" label={t('common.close')} onPress={hidePreview} />
+      </BottomSheet>
     </>
   );
 }
