@@ -1,4 +1,4 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { QueryClient, QueryObserver, skipToken } from '@tanstack/react-query';
 
 import { MemoryKeyValueStorage } from '@/dev/fakes/MemoryKeyValueStorage';
 import { getUserKey } from '@/store/versionedStorage';
@@ -32,7 +32,8 @@ function startClient(userId = 'member') {
 }
 
 function setPersistedData(queryClient, queryKey, data) {
-  new QueryObserver(queryClient, { queryKey, ...PERSISTED_QUERY_OPTIONS });
+  const options = { queryKey, queryFn: skipToken, ...PERSISTED_QUERY_OPTIONS };
+  new QueryObserver(queryClient, options).subscribe(jest.fn());
   queryClient.setQueryData(queryKey, data);
 }
 

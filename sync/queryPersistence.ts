@@ -56,9 +56,11 @@ export function createQueryPersistence(
     const lastDataByQueryHash = new Map<string, unknown>();
     return queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (!hasPersistedData(query)) return;
-      const hasChanged = query.state.data !== lastDataByQueryHash.get(query.queryHash);
-      lastDataByQueryHash.set(query.queryHash, query.state.data);
-      if (type === 'updated' && hasChanged) void saveQueries();
+      const { queryHash, state } = query;
+      const isRestored = type === 'added';
+      const hasChanged = type === 'updated' && state.data !== lastDataByQueryHash.get(queryHash);
+      if (isRestored || hasChanged) lastDataByQueryHash.set(queryHash, state.data);
+      if (hasChanged) void saveQueries();
     });
   }
 
