@@ -14,3 +14,11 @@ export function interceptNextCall(
   });
   registerCleanup(() => fetchSpy.mockRestore());
 }
+
+/** Lets the next request to `functionName` run on the server, and fails it on the phone. */
+export function dropNextReply(functionName: string) {
+  interceptNextCall(functionName, async (forwardRequest) => {
+    await forwardRequest();
+    throw new TypeError('Network request failed');
+  });
+}

@@ -4,7 +4,7 @@ import { getAdminContext } from '@/dev/fixtures/adminContext';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createExerciseFixture, listStarterExercises } from '@/dev/fixtures/exerciseFixture';
 import { getUserKey } from '@/store/versionedStorage';
-import { interceptNextCall } from '@/tests/support/interceptNextCall';
+import { dropNextReply } from '@/tests/support/interceptNextCall';
 import {
   fillField,
   findButton,
@@ -65,10 +65,7 @@ describe('the exercise library', () => {
 
   it('creates no duplicate when a save is retried after a lost reply', async () => {
     await fillNewExercise();
-    interceptNextCall('saveExercise', async (forwardRequest) => {
-      await forwardRequest();
-      throw new TypeError('Network request failed');
-    });
+    dropNextReply('saveExercise');
     await pressButton('Add to library');
     await screen.findByText(NETWORK_ERROR_MESSAGE);
     await pressButton('Add to library');
