@@ -1,7 +1,7 @@
 import type { ProgrammeFormValues } from '@varco/domain/training/programmeForm';
 import type { FieldErrors } from 'react-hook-form';
 
-export interface ErrorLocation {
+interface ErrorLocation {
   dayIndex: number;
   /** Null when the day itself is invalid, because it has no exercises. */
   itemIndex: number | null;

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Programme } from '@varco/domain/training/programme';
 import type { ProgrammeContent, ProgrammeFormValues } from '@varco/domain/training/programmeForm';
 import { getProgrammeStatus, type ProgrammeStatus } from '@varco/domain/training/programmeStatus';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { type FormSubmission, useFormSubmission } from '../account/useFormSubmission';
-import { useDiscardGuard } from '../useDiscardGuard';
 import { useToday } from '../useToday';
 import { findErrorLocation } from './findErrorLocation';
 import { useActiveProgramme } from './useActiveProgramme';
@@ -33,6 +32,7 @@ export interface ProgrammeEditorState {
   replacedProgramme: Programme | null;
   /** True from the submission onwards, when a further change would not be saved. */
   isLocked: boolean;
+  isSaved: boolean;
   submission: FormSubmission;
   isDetailsSheetVisible: boolean;
   setIsDetailsSheetVisible: (isVisible: boolean) => void;
@@ -51,12 +51,6 @@ export function useProgrammeEditor({
   const { data: activeProgramme } = useActiveProgramme(member.id);
   const { programmeId, isSaved, saveContent } = useProgrammeSave(member, programme?.id);
   const [isDetailsSheetVisible, setIsDetailsSheetVisible] = useState(false);
-
-  // Navigation waits for the render that releases the guard.
-  useDiscardGuard(form.formState.isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [navigation, isSaved]);
 
   function showFirstError(errors: FieldErrors<ProgrammeFormValues>): void {
     Keyboard.dismiss();
@@ -83,6 +77,7 @@ export function useProgrammeEditor({
     storedProgramme: programme && isActive ? activeProgramme : programme,
     replacedProgramme: isActive ? null : (activeProgramme ?? null),
     isLocked: submission.isSubmitting || isSaved,
+    isSaved,
     submission,
     isDetailsSheetVisible,
     setIsDetailsSheetVisible,

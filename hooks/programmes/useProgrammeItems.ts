@@ -11,6 +11,8 @@ interface ProgrammeItems {
   items: { id: string; exerciseId: string }[];
   isFull: boolean;
   addItem: (exerciseId: string) => void;
+  /** Updates an error of the whole day, which the validation of a single field leaves in place. */
+  revalidateDay: () => void;
   listItemActions: (itemIndex: number) => MenuAction[];
 }
 
@@ -20,7 +22,6 @@ export function useProgrammeItems(form: ProgrammeForm, dayIndex: number): Progra
   const name = `days.${dayIndex}.items` as const;
   const { fields, append, move, remove } = useFieldArray({ control: form.control, name });
 
-  /** Adding or removing an exercise can correct the day, and causes no blur that would show it. */
   function revalidateDay(): void {
     if (form.getFieldState(name).invalid) void form.trigger(name);
   }
@@ -63,6 +64,7 @@ export function useProgrammeItems(form: ProgrammeForm, dayIndex: number): Progra
     items: fields,
     isFull: fields.length >= MAX_ITEM_COUNT,
     addItem,
+    revalidateDay,
     listItemActions,
   };
 }

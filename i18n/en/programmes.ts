@@ -2,7 +2,7 @@ export const programmes = {
   new: 'New programme',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
-  start: { past: 'since {{date}}', today: 'from today', future: 'from {{date}}' },
+  start: { since: 'since {{date}}', today: 'from today', from: 'from {{date}}' },
   list: {
     libraryHint: 'Videos and coaching cues',
     filterLabel: 'Programmes to show',

@@ -4,7 +4,7 @@ export const programmes: typeof source = {
   new: 'Nuova scheda',
   dayCount_one: '{{count}} giorno',
   dayCount_other: '{{count}} giorni',
-  start: { past: 'inizio {{date}}', today: 'da oggi', future: 'inizio {{date}}' },
+  start: { since: 'inizio {{date}}', today: 'da oggi', from: 'inizio {{date}}' },
   list: {
     libraryHint: 'Video e indicazioni',
     filterLabel: 'Schede da mostrare',

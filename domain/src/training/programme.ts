@@ -29,7 +29,11 @@ export function countPlannedSets(items: Pick<ProgrammeItem, 'sets'>[]): number {
 /** A day prefills one diary entry, so its items share that entry's limit. */
 export const daySetLimitCheck = z.refine<Pick<ProgrammeItem, 'sets'>[]>(
   (items) => countPlannedSets(items) <= MAX_SET_COUNT,
-  createIssueOptions('tooManySets', { limit: MAX_SET_COUNT }),
+  {
+    ...createIssueOptions('tooManySets', { limit: MAX_SET_COUNT }),
+    // The sum is meaningful only when every item is valid.
+    when: ({ issues }) => issues.length === 0,
+  },
 );
 
 export const programmeDaySchema = z.strictObject({

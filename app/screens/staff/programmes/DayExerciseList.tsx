@@ -32,7 +32,10 @@ export function DayExerciseList({
   notice,
 }: DayExerciseListProps): ReactElement {
   const dayIndex = days.selectedIndex;
-  const { items, isFull, addItem, listItemActions } = useProgrammeItems(form, dayIndex);
+  const { items, isFull, addItem, revalidateDay, listItemActions } = useProgrammeItems(
+    form,
+    dayIndex,
+  );
   const scrollProps = useScreenScrollProps({ contentStyle: styles.content, hasFooter: true });
   const errorScrollProps = useErrorScroll<(typeof items)[number]>(days);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -58,6 +61,7 @@ export function DayExerciseList({
             path={`days.${dayIndex}.items.${index}`}
             exercise={exercisesById.get(item.exerciseId)}
             actions={listItemActions(index)}
+            onFieldBlur={revalidateDay}
           />
         )}
         ListHeaderComponent={

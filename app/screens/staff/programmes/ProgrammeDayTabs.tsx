@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacingScale.xs,
   },
   tabs: { flex: 1 },
-  tabLabel: { maxWidth: 120, marginHorizontal: spacingScale.sm },
+  tabLabel: { maxWidth: 88, marginHorizontal: spacingScale.sm },
   addButton: { paddingHorizontal: spacingScale.md },
 });

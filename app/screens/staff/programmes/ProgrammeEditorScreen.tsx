@@ -12,6 +12,7 @@ import { DayError } from './DayError';
 import { DayExerciseList } from './DayExerciseList';
 import { ProgrammeDayTabs } from './ProgrammeDayTabs';
 import { ProgrammeDetailsSheet } from './ProgrammeDetailsSheet';
+import { ProgrammeExitGuard } from './ProgrammeExitGuard';
 import { ProgrammeNotice } from './ProgrammeNotice';
 import { ProgrammeTitleBar } from './ProgrammeTitleBar';
 
@@ -49,6 +50,7 @@ export function ProgrammeEditorScreen({ route }: ScreenProps<'ProgrammeEditor'>)
         isVisible={editor.isDetailsSheetVisible}
         onClose={() => editor.setIsDetailsSheetVisible(false)}
       />
+      <ProgrammeExitGuard control={form.control} isSaved={editor.isSaved} />
     </ScreenFrame>
   );
 }

@@ -18,6 +18,7 @@ interface ProgrammeItemCardProps {
   /** Undefined until the library has loaded. */
   exercise: Exercise | undefined;
   actions: MenuAction[];
+  onFieldBlur: () => void;
 }
 
 export function ProgrammeItemCard({
@@ -25,6 +26,7 @@ export function ProgrammeItemCard({
   path,
   exercise,
   actions,
+  onFieldBlur,
 }: ProgrammeItemCardProps): ReactElement {
   const { t } = useTranslation();
   const name = exercise?.name ?? t('training.unknownExercise');
@@ -50,7 +52,7 @@ export function ProgrammeItemCard({
         }
         isPadded={false}
       />
-      <ProgrammeItemFields form={form} path={path} exerciseName={name} />
+      <ProgrammeItemFields form={form} path={path} exerciseName={name} onFieldBlur={onFieldBlur} />
     </SurfaceCard>
   );
 }

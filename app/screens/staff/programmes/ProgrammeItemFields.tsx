@@ -15,6 +15,7 @@ interface ProgrammeItemFieldsProps {
   form: ProgrammeForm;
   path: ItemPath;
   exerciseName: string;
+  onFieldBlur: () => void;
 }
 
 interface ItemField {
@@ -24,7 +25,7 @@ interface ItemField {
 }
 
 function useItemField(
-  { form, path, exerciseName }: ProgrammeItemFieldsProps,
+  { form, path, exerciseName, onFieldBlur }: ProgrammeItemFieldsProps,
   fieldName: FieldName,
   nextFieldName?: FieldName,
 ): ItemField {
@@ -37,6 +38,11 @@ function useItemField(
     field.onChange(text);
     // The form validates the new text on blur.
     if (fieldState.invalid) form.clearErrors(name);
+  }
+
+  function handleBlur(): void {
+    field.onBlur();
+    onFieldBlur();
   }
 
   return {
@@ -53,7 +59,7 @@ function useItemField(
       returnKeyType: nextFieldName ? 'next' : 'done',
       submitBehavior: nextFieldName ? 'submit' : 'blurAndSubmit',
       onChangeText: handleChangeText,
-      onBlur: field.onBlur,
+      onBlur: handleBlur,
       onSubmitEditing: nextFieldName && (() => form.setFocus(`${path}.${nextFieldName}`)),
     },
   };

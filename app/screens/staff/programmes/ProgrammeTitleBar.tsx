@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import type { ProgrammeEditorState } from '@/hooks/programmes/useProgrammeEditor';
-import { useStartDateLabel } from '@/hooks/programmes/useProgrammeSummary';
 
 import { ProgrammeActionMenu } from './ProgrammeActionMenu';
 
@@ -19,8 +18,7 @@ export function ProgrammeTitleBar({ editor, memberName }: ProgrammeTitleBarProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, storedProgramme, status, isLocked } = editor;
-  const [title, startDate] = useWatch({ control: form.control, name: ['title', 'startDate'] });
-  const startDateLabel = useStartDateLabel(startDate);
+  const title = useWatch({ control: form.control, name: 'title' });
 
   function handleEditDetails(): void {
     editor.setIsDetailsSheetVisible(true);
@@ -45,7 +43,7 @@ export function ProgrammeTitleBar({ editor, memberName }: ProgrammeTitleBarProps
   return (
     <ScreenTitleBar
       title={title || t('programmes.new')}
-      subtitle={`${t('programmes.editor.member', { name: memberName })} · ${startDateLabel}`}
+      subtitle={t('programmes.editor.member', { name: memberName })}
       onBack={() => navigation.goBack()}
       actions={!isLocked && renderActions()}
     />
