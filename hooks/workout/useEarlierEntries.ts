@@ -7,18 +7,15 @@ import { useDraftState } from './DraftEditorContext';
 
 /** Returns the diary entries before the draft. A change to a set does not recompute them. */
 export function useEarlierEntries(): DiaryEntry[] {
-  const { entries } = useEditableRecords('diaryEntries');
+  const { entries, hasFullHistory } = useEditableRecords('diaryEntries');
   const workout = useDraftState(({ draft }) => ({
     id: draft.entryId,
     date: draft.date,
     createdAt: draft.createdAt,
   }));
-  return useMemo(
-    () =>
-      listEarlierEntries(
-        entries.map(({ record }) => record),
-        workout,
-      ),
-    [entries, workout],
-  );
+  return useMemo(() => {
+    // A partial history would show an old session as the last one, and a false new best.
+    const records = hasFullHistory ? entries.map(({ record }) => record) : [];
+    return listEarlierEntries(records, workout);
+  }, [entries, hasFullHistory, workout]);
 }

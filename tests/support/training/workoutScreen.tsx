@@ -15,10 +15,9 @@ import { createAppRuntime, getMemberRuntime } from '@/sync/appRuntime';
 import { renderComponent } from '../renderComponent';
 import { buildSingleDayProgramme, DRAFT_OPTIONS } from './draftData';
 
-jest.mock('@/sync/records/editableRemote', () => {
-  const { FakeRecordRemote } = jest.requireActual('../records/FakeRecordRemote');
-  return { createEditableRemote: () => new FakeRecordRemote() };
-});
+jest.mock('@/sync/records/editableRemote', () => ({
+  createEditableRemote: () => ({ downloadPage: () => new Promise(() => {}) }),
+}));
 
 jest.mock('@/hooks/exercises/useExercises', () => {
   const data = [
@@ -34,6 +33,7 @@ jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(DRAFT_OPTIONS.now));
 
 const SESSION = { role: 'member', user: { id: 'member' }, centre: { timezone: 'Europe/Rome' } };
+const SYNC_CURSOR = { syncedAt: { seconds: 0, nanoseconds: 0 }, id: null };
 const Stack = createNativeStackNavigator();
 
 function LauncherScreen({ route }) {
@@ -57,6 +57,7 @@ function SummaryScreen() {
 export async function renderLauncher({
   items = [{}],
   history = [],
+  hasFullHistory = true,
   storage = new MemoryKeyValueStorage(),
 } = {}) {
   const runtime = createAppRuntime({
@@ -65,7 +66,7 @@ export async function renderLauncher({
   });
   const diary = getMemberRuntime(runtime, SESSION.user.id).recordStore.collections.diaryEntries;
   await diary.loadRecords();
-  await Promise.all(history.map((entry) => diary.saveRecord(entry)));
+  await diary.storePage({ records: history, cursor: SYNC_CURSOR, hasMore: !hasFullHistory });
   const launcherParams = { programme: buildSingleDayProgramme(items), entry: history[0] };
 
   const view = renderComponent(

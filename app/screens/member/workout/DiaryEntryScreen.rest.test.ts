@@ -81,7 +81,7 @@ it('ends without a haptic if the deadline passed while the phone was locked', as
 describe('while the keyboard is open', () => {
   beforeEach(async () => {
     await startRest();
-    act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
   });
   afterEach(() => {
     act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));

@@ -96,6 +96,14 @@ describe('with an earlier session', () => {
     expect(screen.queryByText('New best')).toBeNull();
   });
 
+  it('marks no new best while the history is incomplete', async () => {
+    await startWorkout({ history, hasFullHistory: false, items: [{ loadKg: 62.5 }] });
+
+    toggleSet(1);
+
+    expect(screen.queryByText('New best')).toBeNull();
+  });
+
   it('prefills an added exercise from that session', async () => {
     await renderLauncher({ history });
     await tapButton('Start free');
