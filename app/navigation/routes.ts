@@ -2,11 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Lesson } from '@varco/domain/lessons/lesson';
+import type { DiaryDraft, DraftMode } from '@varco/domain/training/draft';
+import type { Exercise } from '@varco/domain/training/exercise';
 import type { ProgrammeContent } from '@varco/domain/training/programmeForm';
 
 import type { ProgrammeEditorParams } from '@/hooks/programmes/useProgrammeEditor';
-import type { Exercise } from '@varco/domain/training/exercise';
-import type { DiaryDraft, DraftMode } from '@varco/domain/training/draft';
 
 export type AuthStackParams = {
   SignIn: undefined;
