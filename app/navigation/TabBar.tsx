@@ -18,10 +18,12 @@ const TABS: Record<TabName, { icon: IconName; labelKey: ParseKeys }> = {
   Lessons: { icon: 'calendar-month', labelKey: 'navigation.lessons' },
   Training: { icon: 'dumbbell', labelKey: 'navigation.training' },
   Progress: { icon: 'chart-line', labelKey: 'navigation.progress' },
+  ProfileSettings: { icon: 'account-circle-outline', labelKey: 'navigation.profile' },
   Registrations: { icon: 'account-clock-outline', labelKey: 'navigation.registrations' },
   MemberSearch: { icon: 'account-group', labelKey: 'navigation.members' },
   Timetable: { icon: 'calendar-month', labelKey: 'navigation.timetable' },
   Programmes: { icon: 'clipboard-text-outline', labelKey: 'navigation.programmes' },
+  Centre: { icon: 'domain', labelKey: 'navigation.centre' },
 };
 
 /** Sizes each tab by its label. The default bar's equal widths truncate labels on a narrow phone. */

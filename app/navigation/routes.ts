@@ -24,6 +24,7 @@ export type HomeTabParams = {
   Lessons: { date: CalendarDate } | undefined;
   Training: undefined;
   Progress: undefined;
+  ProfileSettings: undefined;
 };
 
 export type MemberStackParams = {
@@ -40,6 +41,7 @@ export type StaffTabParams = {
   MemberSearch: undefined;
   Timetable: { date: CalendarDate } | undefined;
   Programmes: undefined;
+  Centre: undefined;
 };
 
 export type StaffStackParams = {

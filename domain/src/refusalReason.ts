@@ -17,6 +17,7 @@ export const refusalReasonSchema = z.enum([
   'deviceNotActive',
   'deviceDisabled',
   'invalidSignature',
+  'bleNameInUse',
   'lessonFull',
   'lessonCancelled',
   'lessonStarted',

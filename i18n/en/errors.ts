@@ -1,6 +1,7 @@
 /** One message for each `FailureReason`. */
 export const errors = {
   accountDisabled: 'This account has been disabled. Ask your centre for help.',
+  bleNameInUse: 'Another reader already has this Bluetooth name.',
   bookingNotOpen: 'Booking for this lesson hasn’t opened yet.',
   bookingOverlap: 'There’s already a booking at this time.',
   cancelWindowClosed: 'It’s too late to cancel this booking.',

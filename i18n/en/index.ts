@@ -1,12 +1,16 @@
 import { account } from './account';
 import { badge } from './badge';
+import { centre } from './centre';
 import { common } from './common';
+import { devices } from './devices';
 import { diary } from './diary';
 import { errors } from './errors';
 import { exercises } from './exercises';
+import { headset } from './headset';
 import { lessons } from './lessons';
 import { members } from './members';
 import { navigation } from './navigation';
+import { profile } from './profile';
 import { programmes } from './programmes';
 import { progress } from './progress';
 import { roster } from './roster';
@@ -14,18 +18,23 @@ import { timetable } from './timetable';
 import { training } from './training';
 import { validation } from './validation';
 import { visits } from './visits';
+import { voice } from './voice';
 import { workout } from './workout';
 
 export const englishMessages = {
   account,
   badge,
+  centre,
   common,
+  devices,
   diary,
   errors,
   exercises,
+  headset,
   lessons,
   members,
   navigation,
+  profile,
   programmes,
   progress,
   roster,
@@ -33,5 +42,6 @@ export const englishMessages = {
   training,
   validation,
   visits,
+  voice,
   workout,
 };

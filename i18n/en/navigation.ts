@@ -3,8 +3,10 @@ export const navigation = {
   lessons: 'Lessons',
   training: 'Training',
   progress: 'Progress',
+  profile: 'Profile',
   registrations: 'Registrations',
   members: 'Members',
   timetable: 'Timetable',
   programmes: 'Programmes',
+  centre: 'Centre',
 };

@@ -2,6 +2,7 @@ import type { errors as source } from '../en/errors';
 
 export const errors: typeof source = {
   accountDisabled: 'Questo account è stato disattivato. Chiedi aiuto al tuo centro.',
+  bleNameInUse: 'Un altro lettore ha già questo nome Bluetooth.',
   bookingNotOpen: 'Le prenotazioni per questa lezione non sono ancora aperte.',
   bookingOverlap: 'C’è già una prenotazione in questo orario.',
   cancelWindowClosed: 'È troppo tardi per disdire questa prenotazione.',

@@ -5,8 +5,10 @@ export const navigation: typeof source = {
   lessons: 'Lezioni',
   training: 'Allenamento',
   progress: 'Progressi',
+  profile: 'Profilo',
   registrations: 'Richieste',
   members: 'Iscritti',
   timetable: 'Orario',
   programmes: 'Schede',
+  centre: 'Centro',
 };

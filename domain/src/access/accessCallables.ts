@@ -5,6 +5,7 @@ import { credentialPacketSchema } from './credentialPacket';
 import { deviceCodeSchema } from './device';
 import { secretHashSchema } from './deviceCredential';
 import { presenceSchema } from './presence';
+import { readerSchema, readerTokenStatusSchema } from './reader';
 
 export const accessCallables = {
   registerDevice: {
@@ -27,6 +28,10 @@ export const accessCallables = {
     }),
     output: z.null(),
   },
+  /** The caller makes the id of a new reader, so a repeated request creates nothing twice. */
+  saveReader: { input: readerSchema.omit({ centreId: true }).strict(), output: z.null() },
+  deleteReader: { input: z.strictObject({ readerId: documentIdSchema }), output: z.null() },
+  listReaderTokens: { input: z.strictObject({}), output: z.array(readerTokenStatusSchema) },
   rotateReaderToken: {
     input: z.strictObject({ readerId: documentIdSchema }),
     output: z.object({ token: z.string() }),

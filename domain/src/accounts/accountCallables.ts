@@ -7,7 +7,9 @@ import {
   shortTextSchema,
 } from '../common/fields';
 import { cardNumberSchema } from './cardNumber';
+import { centreSchema } from './centre';
 import { memberStatusSchema } from './member';
+import { photoUrlSchema } from './photo';
 
 export const accountCallables = {
   registerMember: {
@@ -18,6 +20,12 @@ export const accountCallables = {
     }),
     output: z.null(),
   },
+  updateMemberProfile: {
+    /** An absent field is unchanged. A null `photoUrl` removes the photo. */
+    input: z.strictObject({ name: shortTextSchema.optional(), photoUrl: photoUrlSchema.nullish() }),
+    output: z.null(),
+  },
+  deleteAccount: { input: z.strictObject({}), output: z.null() },
   linkMember: {
     input: z.strictObject({
       memberId: documentIdSchema,
@@ -25,6 +33,10 @@ export const accountCallables = {
       /** The code that staff checked. If another phone has renewed it since, the link is refused. */
       registrationCode: shortTextSchema.nullish(),
     }),
+    output: z.null(),
+  },
+  updateCardNumber: {
+    input: z.strictObject({ memberId: documentIdSchema, cardNumber: cardNumberSchema }),
     output: z.null(),
   },
   setMemberStatus: {
@@ -35,4 +47,6 @@ export const accountCallables = {
     input: z.strictObject({ email: emailSchema }),
     output: z.object({ userId: documentIdSchema }),
   },
+  deleteStaffAccount: { input: z.strictObject({ userId: documentIdSchema }), output: z.null() },
+  updateCentre: { input: centreSchema.omit({ id: true }).strict(), output: z.null() },
 };

@@ -1,0 +1,3 @@
+import type { centre as source } from '../en/centre';
+
+export const centre: typeof source = {};

@@ -1,0 +1,3 @@
+import type { devices as source } from '../en/devices';
+
+export const devices: typeof source = {};

@@ -1,0 +1,3 @@
+import type { voice as source } from '../en/voice';
+
+export const voice: typeof source = {};
