@@ -9,6 +9,7 @@ import { App } from '@/App';
 import { getDeviceInfo } from '@/services/deviceInfo';
 import { createNetInfoNetworkMonitor } from '@/services/network/netInfoNetworkMonitor';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
+import { createExpoSpeechRecognizer } from '@/services/speech/expoSpeechRecognizer';
 import { createExpoSecureStorage } from '@/services/storage/expoSecureStorage';
 import type { AppServices } from '@/sync/AppServices';
 
@@ -22,6 +23,7 @@ const services: AppServices = {
   secureStorage: createExpoSecureStorage(),
   networkMonitor: createNetInfoNetworkMonitor(),
   readerTransport: createBleReaderTransport(AsyncStorage),
+  speechRecognizer: createExpoSpeechRecognizer(),
 };
 
 function ProductionApp(): ReactElement {

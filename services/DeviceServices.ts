@@ -1,5 +1,6 @@
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { ReaderTransport } from './reader/ReaderTransport';
+import type { SpeechRecognizer } from './speech/SpeechRecognizer';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { SecureStorage } from './storage/SecureStorage';
 
@@ -17,4 +18,5 @@ export interface DeviceServices {
   secureStorage: SecureStorage;
   networkMonitor: NetworkMonitor;
   readerTransport: ReaderTransport;
+  speechRecognizer: SpeechRecognizer;
 }

@@ -2,6 +2,7 @@ import type { DiaryDraft } from '@varco/domain/training/draft';
 
 import { DIARY_DRAFT } from '@/store/diaryDraft';
 import { DISMISSED_NOTICES } from '@/store/dismissedNotices';
+import { HANDS_FREE_SETTINGS, type HandsFreeSettings } from '@/store/handsFreeSettings';
 import { createPersistedStore, type PersistedStore } from '@/store/persistedStore';
 import { createRecordStore, type RecordStore, type RecordType } from '@/store/records/recordStore';
 
@@ -15,6 +16,7 @@ export interface MemberRuntime {
   recordStore: RecordStore;
   diaryDraftStore: PersistedStore<DiaryDraft | null>;
   dismissedNoticeStore: PersistedStore<string[]>;
+  handsFreeSettingsStore: PersistedStore<HandsFreeSettings>;
   syncEngines: Record<RecordType, SyncEngine>;
   /** Returns the function that stops sync. */
   startSync: () => () => void;
@@ -27,6 +29,7 @@ export function createMemberRuntime(services: AppServices, userId: string): Memb
   const recordStore = createRecordStore(keyValueStorage, userId);
   const diaryDraftStore = createPersistedStore(keyValueStorage, userId, DIARY_DRAFT);
   const dismissedNoticeStore = createPersistedStore(keyValueStorage, userId, DISMISSED_NOTICES);
+  const handsFreeSettingsStore = createPersistedStore(keyValueStorage, userId, HANDS_FREE_SETTINGS);
   const syncEngines = {
     presences: createSyncEngine({
       collection: recordStore.collections.presences,
@@ -64,6 +67,7 @@ export function createMemberRuntime(services: AppServices, userId: string): Memb
     recordStore,
     diaryDraftStore,
     dismissedNoticeStore,
+    handsFreeSettingsStore,
     syncEngines,
     startSync,
     clearSyncedData,

@@ -7,6 +7,7 @@ import type { AppServices } from '@/sync/AppServices';
 
 import type { EmulatorHosts } from '../emulators';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { FakeSpeechRecognizer } from '../fakes/FakeSpeechRecognizer';
 import { TEST_PASSWORD } from '../seed/testLogins';
 import type { SimulatedReader } from '../server/devServerSchemas';
 import { fetchEnvironment, setProxyMode } from './devServerClient';
@@ -16,10 +17,13 @@ import type { LaunchOptions } from './launchOptions';
 import { openPhoneStorage } from './phoneStorage';
 import { SimulatedBluetooth } from './SimulatedBluetooth';
 
+const SPOKEN_WORD_INTERVAL_MS = 350;
+
 /** One simulated phone: the services that `App` receives, and the controls of the dev panel. */
 export interface DevPhone {
   readers: SimulatedReader[];
   settingsStore: StoreApi<DevSettings>;
+  speechRecognizer: FakeSpeechRecognizer;
   createServices: (settings: Pick<DevSettings, 'language' | 'hasRealBluetooth'>) => AppServices;
   updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
   switchAccount: (email: string, password?: string) => Promise<void>;
@@ -41,11 +45,18 @@ export async function createDevPhone({
   const bluetooth = new SimulatedBluetooth(environment.readers);
   bluetooth.transport.onStatusChange = (bluetoothStatus) =>
     settingsStore.setState({ bluetoothStatus });
+  const speechRecognizer = new FakeSpeechRecognizer();
+  speechRecognizer.wordIntervalMs = SPOKEN_WORD_INTERVAL_MS;
+  speechRecognizer.onPermissionChange = (microphonePermission) =>
+    settingsStore.setState({ microphonePermission });
 
   /** Returns the addresses of the phone's proxy. */
   async function applySettings(): Promise<EmulatorHosts> {
     const settings = settingsStore.getState();
     bluetooth.applySettings(settings);
+    speechRecognizer.permission = settings.microphonePermission;
+    speechRecognizer.permissionAnswer = settings.permissionAnswer;
+    speechRecognizer.failure = settings.recognitionFailure;
     // The proxy changes first, because the app sends requests as soon as it sees a connection.
     const proxyHosts = await setProxyMode({ phoneName, mode: settings.networkMode });
     networkMonitor.setConnected(settings.networkMode !== 'refuse');
@@ -58,10 +69,12 @@ export async function createDevPhone({
   return {
     readers: environment.readers,
     settingsStore,
+    speechRecognizer,
     createServices: ({ language, hasRealBluetooth }) => ({
       ...storage,
       firebase,
       networkMonitor,
+      speechRecognizer,
       deviceInfo: { ...getDeviceInfo(), ...(language && { languageTags: [language] }) },
       readerTransport: hasRealBluetooth
         ? createBleReaderTransport(storage.keyValueStorage)

@@ -2,6 +2,7 @@ import type { Language } from '@varco/domain/accounts/centre';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { BluetoothStatus, TransportFailure } from '@/services/reader/ReaderTransport';
+import type { MicrophonePermission, RecognitionFailure } from '@/services/speech/SpeechRecognizer';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import type { FakeReaderTransport } from '../fakes/FakeReaderTransport';
@@ -18,6 +19,8 @@ export interface DevSettings {
   permissionAnswer: FakeReaderTransport['permissionAnswer'];
   sendFailure: TransportFailure | null;
   jitterDbm: number;
+  microphonePermission: MicrophonePermission;
+  recognitionFailure: RecognitionFailure | null;
   /** Overrides the readers' default RSSI. Null is out of range. */
   rssiByBleName: Record<string, number | null>;
 }
@@ -30,6 +33,8 @@ const DEFAULT_SETTINGS: DevSettings = {
   permissionAnswer: 'granted',
   sendFailure: null,
   jitterDbm: 2,
+  microphonePermission: 'granted',
+  recognitionFailure: null,
   rssiByBleName: {},
 };
 

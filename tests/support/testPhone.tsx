@@ -12,6 +12,7 @@ import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
 import { FakeReader } from '@/dev/fakes/FakeReader';
 import { FakeReaderTransport } from '@/dev/fakes/FakeReaderTransport';
 import { FakeSecureStorage } from '@/dev/fakes/FakeSecureStorage';
+import { FakeSpeechRecognizer } from '@/dev/fakes/FakeSpeechRecognizer';
 import { MemoryKeyValueStorage } from '@/dev/fakes/MemoryKeyValueStorage';
 import type { AccountFixture } from '@/dev/fixtures/accountFixture';
 import type { MemberFixture } from '@/dev/fixtures/memberFixture';
@@ -45,6 +46,7 @@ export class TestPhone {
   readonly keyValueStorage = new MemoryKeyValueStorage();
   readonly secureStorage = new FakeSecureStorage();
   readonly readerTransport = new FakeReaderTransport();
+  readonly speechRecognizer = new FakeSpeechRecognizer();
 
   private readonly firebaseAppName = randomUUID();
   private readonly networkMonitor = new FakeNetworkMonitor();
@@ -74,6 +76,7 @@ export class TestPhone {
       secureStorage: this.secureStorage,
       networkMonitor: this.networkMonitor,
       readerTransport: this.readerTransport,
+      speechRecognizer: this.speechRecognizer,
     };
     const view = render(<App services={services} />);
     this.appProcess = { view, firebase, networkProxy };
