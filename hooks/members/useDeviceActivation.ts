@@ -2,7 +2,7 @@ import type { Device } from '@varco/domain/access/device';
 import { useTranslation } from 'react-i18next';
 
 import { type CallableAction, useCallableAction } from '../useCallableAction';
-import { getDeviceName } from './getDeviceName';
+import { getDeviceName } from '../devices/getDeviceName';
 
 /** Asks for confirmation only when there is an `activeDevice`, which the activation disables. */
 export function useDeviceActivation(

@@ -3,7 +3,7 @@ import type { Member } from '@varco/domain/accounts/member';
 import { useTranslation } from 'react-i18next';
 
 import { type CallableAction, useCallableAction } from '../useCallableAction';
-import { getDeviceName } from './getDeviceName';
+import { getDeviceName } from '../devices/getDeviceName';
 
 export function useDeviceDeactivation(device: Device, member: Member): CallableAction {
   const { t } = useTranslation();

@@ -4,10 +4,10 @@ import type { Presence } from '@varco/domain/access/presence';
 import type { Member } from '@varco/domain/accounts/member';
 import type { Programme } from '@varco/domain/training/programme';
 
-import { observeMemberDevices } from '@/api/devices';
 import { observeRecentPresences } from '@/api/presences';
 import { observeSessionDocument } from '@/api/sessionDocuments';
 
+import { useMemberDevices } from '../devices/useMemberDevices';
 import { useActiveProgramme } from '../programmes/useActiveProgramme';
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
@@ -28,10 +28,7 @@ export function useMemberRecord(memberId: string): MemberRecord {
     ['member', memberId],
     observeSessionDocument(firebase, 'members', memberId),
   );
-  const devices = useLiveQuery(
-    ['memberDevices', centreId, memberId],
-    observeMemberDevices(firebase, centreId, memberId),
-  );
+  const devices = useMemberDevices(memberId);
   const presences = useLiveQuery(
     ['recentPresences', centreId, memberId],
     observeRecentPresences(firebase, centreId, memberId),

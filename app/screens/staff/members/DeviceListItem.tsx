@@ -1,26 +1,16 @@
-import type { Device, DeviceState } from '@varco/domain/access/device';
+import type { Device } from '@varco/domain/access/device';
 import type { Member } from '@varco/domain/accounts/member';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DeviceStatusItem } from '@/app/screens/shared/DeviceStatusItem';
 import { ActionButton } from '@/components/ActionButton';
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListItem } from '@/components/ListItem';
-import { StatusChip } from '@/components/StatusChip';
-import { getDeviceName } from '@/hooks/members/getDeviceName';
+import { getDeviceName } from '@/hooks/devices/getDeviceName';
 import { useDeviceDeactivation } from '@/hooks/members/useDeviceDeactivation';
-import { useFormatter } from '@/hooks/useFormatter';
-import { spacingScale, type Tone } from '@/theme';
+import { spacingScale } from '@/theme';
 
 import { PendingDeviceActions } from './PendingDeviceActions';
-
-const APPEARANCE_BY_STATE: Record<DeviceState, { icon: IconName; tone: Tone }> = {
-  pending: { icon: 'cellphone-key', tone: 'warning' },
-  active: { icon: 'cellphone', tone: 'success' },
-  disabled: { icon: 'cellphone-off', tone: 'neutral' },
-};
 
 interface DeviceListItemProps {
   device: Device;
@@ -34,12 +24,9 @@ export function DeviceListItem({
   member,
 }: DeviceListItemProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const deactivation = useDeviceDeactivation(device, member);
   const { state } = device;
-  const { icon, tone } = APPEARANCE_BY_STATE[state];
   const deviceName = getDeviceName(t, device);
-  const stateChangedAt = device.disabledAt ?? device.activatedAt ?? device.createdAt;
   const disableButton = {
     accessibilityLabel: t('members.devices.disableLabel', { device: deviceName }),
     isLoading: deactivation.isPending,
@@ -48,13 +35,7 @@ export function DeviceListItem({
 
   return (
     <View style={styles.item}>
-      <ListItem
-        isPadded={false}
-        title={deviceName}
-        subtitle={t(`members.devices.stateSince.${state}`, { date: formatDate(stateChangedAt) })}
-        leading={<IconTile icon={icon} tone={tone} />}
-        trailing={<StatusChip label={t(`members.devices.state.${state}`)} tone={tone} />}
-      />
+      <DeviceStatusItem device={device} isPadded={false} />
       {state === 'pending' && (
         <PendingDeviceActions
           device={device}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeviceSetupCard } from '@/app/screens/shared/DeviceSetupCard';
+import { DeviceStatusItem } from '@/app/screens/shared/DeviceStatusItem';
+import { RegistrationCodeCard } from '@/app/screens/shared/RegistrationCodeCard';
+import { ListGroup } from '@/components/ListGroup';
+import { SectionTitle } from '@/components/SectionTitle';
+import { useMemberSession } from '@/hooks/useMemberSession';
+
+import { DisableDeviceItem } from './DisableDeviceItem';
+import { OtherDeviceList } from './OtherDeviceList';
+
+/** This phone's device comes from the stored session, so its state also shows offline. */
+export function DeviceSection(): ReactElement {
+  const { t } = useTranslation();
+  const { member, device } = useMemberSession();
+  const isEnabled = device !== null && device.state !== 'disabled';
+
+  return (
+    <>
+      <SectionTitle title={t('devices.currentTitle')} />
+      {device && (
+        <ListGroup>
+          <DeviceStatusItem device={device} />
+          {isEnabled && <DisableDeviceItem device={device} />}
+        </ListGroup>
+      )}
+      {device?.state === 'pending' && <RegistrationCodeCard code={member.registrationCode} />}
+      {!isEnabled && <DeviceSetupCard />}
+      <OtherDeviceList />
+    </>
+  );
+}
