@@ -12,6 +12,8 @@ const ENGLISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'Varco uses the camera when you take your profile photo.',
   NSMicrophoneUsageDescription: 'Varco uses the microphone when you give a voice command.',
   NSPhotoLibraryUsageDescription: 'Varco uses the photo you choose as your profile photo.',
+  NSSpeechRecognitionUsageDescription:
+    'Varco uses speech recognition to understand commands such as “open the door”.',
 };
 
 const ITALIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
@@ -20,6 +22,8 @@ const ITALIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'Varco usa la fotocamera quando scatti la foto del profilo.',
   NSMicrophoneUsageDescription: 'Varco usa il microfono quando dai un comando vocale.',
   NSPhotoLibraryUsageDescription: 'Varco usa la foto che scegli come foto del profilo.',
+  NSSpeechRecognitionUsageDescription:
+    'Varco usa il riconoscimento vocale per capire comandi come “apri la porta”.',
 };
 
 const config: ExpoConfig = {
@@ -42,9 +46,13 @@ const config: ExpoConfig = {
   },
   locales: { en: { ios: ENGLISH_PERMISSION_TEXTS }, it: { ios: ITALIAN_PERMISSION_TEXTS } },
   plugins: [
+    // The headset button's silent track needs iOS's `audio` mode and Android's media service.
+    ['expo-audio', { enableBackgroundPlayback: true }],
     'expo-font',
+    'expo-image-picker',
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     ['expo-secure-store', { faceIDPermission: false }],
+    'expo-speech-recognition',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
@@ -53,6 +61,8 @@ const config: ExpoConfig = {
       'react-native-ble-plx',
       {
         neverForLocation: true,
+        // iOS's `bluetooth-central` mode, for an entry by headset button with the phone locked.
+        modes: ['central'],
         bluetoothAlwaysPermission: ENGLISH_PERMISSION_TEXTS.NSBluetoothAlwaysUsageDescription,
       },
     ],

@@ -7,6 +7,9 @@ import { createAuthPersistence, createFirebaseClients } from '@/api/firebaseClie
 import { readFirebaseSettings } from '@/api/firebaseSettings';
 import { App } from '@/App';
 import { getDeviceInfo } from '@/services/deviceInfo';
+import { createExpoHeadsetTrigger } from '@/services/headset/expoHeadsetTrigger';
+import { createExpoSpeechSynthesizer } from '@/services/headset/expoSpeechSynthesizer';
+import { createSystemLinkSource } from '@/services/links/systemLinkSource';
 import { createNetInfoNetworkMonitor } from '@/services/network/netInfoNetworkMonitor';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
 import { createExpoSpeechRecognizer } from '@/services/speech/expoSpeechRecognizer';
@@ -24,6 +27,9 @@ const services: AppServices = {
   networkMonitor: createNetInfoNetworkMonitor(),
   readerTransport: createBleReaderTransport(AsyncStorage),
   speechRecognizer: createExpoSpeechRecognizer(),
+  speechSynthesizer: createExpoSpeechSynthesizer(),
+  headsetTrigger: createExpoHeadsetTrigger(),
+  linkSource: createSystemLinkSource(),
 };
 
 function ProductionApp(): ReactElement {

@@ -1,3 +1,6 @@
+import type { HeadsetTrigger } from './headset/HeadsetTrigger';
+import type { SpeechSynthesizer } from './headset/SpeechSynthesizer';
+import type { LinkSource } from './links/LinkSource';
 import type { NetworkMonitor } from './network/NetworkMonitor';
 import type { ReaderTransport } from './reader/ReaderTransport';
 import type { SpeechRecognizer } from './speech/SpeechRecognizer';
@@ -19,4 +22,7 @@ export interface DeviceServices {
   networkMonitor: NetworkMonitor;
   readerTransport: ReaderTransport;
   speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
+  headsetTrigger: HeadsetTrigger;
+  linkSource: LinkSource;
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { ListenRequestContext, useListenLinkRequest } from '@/hooks/headset/useListenLinkRequest';
 import { useLiveSession } from '@/hooks/useLiveSession';
 import { SessionContext } from '@/hooks/useSession';
 
@@ -14,6 +15,7 @@ import { StaffStack } from './StaffStack';
 export function AppNavigator(): ReactElement {
   const session = useLiveSession();
   const navigatorName = selectNavigator(session);
+  const listenRequest = useListenLinkRequest(navigatorName === 'member');
 
   return (
     <SessionContext value={session}>
@@ -21,7 +23,11 @@ export function AppNavigator(): ReactElement {
       <NavigationContainer key={session?.user.id} theme={NAVIGATION_THEME}>
         {navigatorName === 'auth' && <AuthStack />}
         {navigatorName === 'applicant' && <ApplicantStack />}
-        {navigatorName === 'member' && <MemberStack />}
+        {navigatorName === 'member' && (
+          <ListenRequestContext value={listenRequest}>
+            <MemberStack />
+          </ListenRequestContext>
+        )}
         {navigatorName === 'staff' && <StaffStack />}
       </NavigationContainer>
     </SessionContext>

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { DiaryHistoryScreen } from '@/app/screens/member/diary/DiaryHistoryScreen';
 import { DiarySummaryScreen } from '@/app/screens/member/diary/DiarySummaryScreen';
 import { ExerciseDetailScreen } from '@/app/screens/member/exercise/ExerciseDetailScreen';
+import { HeadsetTriggerScreen } from '@/app/screens/member/handsFree/HeadsetTriggerScreen';
 import { PresenceHistoryScreen } from '@/app/screens/member/presences/PresenceHistoryScreen';
 import { DiaryEntryScreen } from '@/app/screens/member/workout/DiaryEntryScreen';
 import { useMemberRuntime } from '@/hooks/useMemberRuntime';
@@ -26,6 +27,7 @@ export function MemberStack(): ReactElement {
       <Stack.Screen name="DiaryHistory" getComponent={() => DiaryHistoryScreen} />
       <Stack.Screen name="DiarySummary" getComponent={() => DiarySummaryScreen} />
       <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+      <Stack.Screen name="HeadsetTrigger" getComponent={() => HeadsetTriggerScreen} />
     </Stack.Navigator>
   );
 }

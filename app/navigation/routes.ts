@@ -30,6 +30,7 @@ export type HomeTabParams = {
 export type MemberStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   PresenceHistory: undefined;
+  HeadsetTrigger: undefined;
   ExerciseDetail: { exerciseId: string };
   DiaryEntry: { mode: DraftMode; initialDraft: DiaryDraft };
   DiaryHistory: undefined;

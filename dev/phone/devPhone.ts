@@ -6,8 +6,11 @@ import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
 import type { AppServices } from '@/sync/AppServices';
 
 import type { EmulatorHosts } from '../emulators';
+import { FakeHeadsetTrigger } from '../fakes/FakeHeadsetTrigger';
+import { FakeLinkSource } from '../fakes/FakeLinkSource';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { FakeSpeechRecognizer } from '../fakes/FakeSpeechRecognizer';
+import { FakeSpeechSynthesizer } from '../fakes/FakeSpeechSynthesizer';
 import { TEST_PASSWORD } from '../seed/testLogins';
 import type { SimulatedReader } from '../server/devServerSchemas';
 import { fetchEnvironment, setProxyMode } from './devServerClient';
@@ -24,6 +27,9 @@ export interface DevPhone {
   readers: SimulatedReader[];
   settingsStore: StoreApi<DevSettings>;
   speechRecognizer: FakeSpeechRecognizer;
+  speechSynthesizer: FakeSpeechSynthesizer;
+  headsetTrigger: FakeHeadsetTrigger;
+  linkSource: FakeLinkSource;
   createServices: (settings: Pick<DevSettings, 'language' | 'hasRealBluetooth'>) => AppServices;
   updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
   switchAccount: (email: string, password?: string) => Promise<void>;
@@ -45,6 +51,11 @@ export async function createDevPhone({
   const bluetooth = new SimulatedBluetooth(environment.readers);
   bluetooth.transport.onStatusChange = (bluetoothStatus) =>
     settingsStore.setState({ bluetoothStatus });
+  const headsetFakes = {
+    speechSynthesizer: new FakeSpeechSynthesizer(),
+    headsetTrigger: new FakeHeadsetTrigger(),
+    linkSource: new FakeLinkSource(),
+  };
   const speechRecognizer = new FakeSpeechRecognizer();
   speechRecognizer.wordIntervalMs = SPOKEN_WORD_INTERVAL_MS;
   speechRecognizer.onPermissionChange = (microphonePermission) =>
@@ -69,9 +80,11 @@ export async function createDevPhone({
   return {
     readers: environment.readers,
     settingsStore,
+    ...headsetFakes,
     speechRecognizer,
     createServices: ({ language, hasRealBluetooth }) => ({
       ...storage,
+      ...headsetFakes,
       firebase,
       networkMonitor,
       speechRecognizer,

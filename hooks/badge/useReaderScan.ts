@@ -16,9 +16,10 @@ export const BLUR_GRACE_PERIOD_MS = 8 * SECOND_MS;
 /**
  * Scans while `isEnabled` and the app is in the foreground, from when the screen gains focus until
  * `BLUR_GRACE_PERIOD_MS` after it loses it. Every start reads the Bluetooth status again, which
- * picks up a change made in the system settings.
+ * picks up a change made in the system settings. With `isHandsFreeActive`, neither focus nor the
+ * foreground is required.
  */
-export function useReaderScan(isEnabled: boolean): ReaderScanner {
+export function useReaderScan(isEnabled: boolean, isHandsFreeActive = false): ReaderScanner {
   const { readerTransport } = useServices();
   const [scanner] = useState(() => createReaderScanner(readerTransport));
   const [isScanning, setIsScanning] = useState(false);
@@ -26,14 +27,15 @@ export function useReaderScan(isEnabled: boolean): ReaderScanner {
   const isForeground = useIsForeground();
 
   // Without focus a running scan continues, but none starts.
-  const shouldScan = isEnabled && isForeground && (isFocused || isScanning);
+  const isScreenActive = isForeground && (isFocused || isScanning);
+  const shouldScan = isEnabled && (isScreenActive || isHandsFreeActive);
   if (shouldScan !== isScanning) setIsScanning(shouldScan);
 
   useEffect(() => {
-    if (isFocused) return undefined;
+    if (isFocused || isHandsFreeActive) return undefined;
     const timer = setTimeout(() => setIsScanning(false), BLUR_GRACE_PERIOD_MS);
     return () => clearTimeout(timer);
-  }, [isFocused]);
+  }, [isFocused, isHandsFreeActive]);
 
   useEffect(() => (isScanning ? scanner.startScan() : undefined), [scanner, isScanning]);
 

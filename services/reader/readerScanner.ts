@@ -26,6 +26,8 @@ export interface ReaderScanner {
   store: StoreApi<ScanState>;
   /** Returns the function that stops the scan. */
   startScan(): () => void;
+  /** Makes a running scan report every reader again. In the background iOS reports each once. */
+  restartScan(): void;
   /** Returns the signals as of the last advertisement, which `store` lags behind. */
   getLatestSignals(): ReaderSignal[];
 }
@@ -44,6 +46,7 @@ export function createReaderScanner(transport: ReaderTransport): ReaderScanner {
   const signalsById = new Map<string, ReaderSignal>();
   let snapshotTimer: ReturnType<typeof setInterval> | undefined;
   let discoveryTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopTransportScan: (() => void) | null = null;
 
   function getLatestSignals(): ReaderSignal[] {
     return [...signalsById.values()];
@@ -96,17 +99,30 @@ export function createReaderScanner(transport: ReaderTransport): ReaderScanner {
     else clearSignals();
   }
 
-  function startScan(): () => void {
-    startDiscovery();
-    const stopTransportScan = transport.startScan({
+  function startTransportScan(): void {
+    stopTransportScan = transport.startScan({
       onAdvertisement: handleAdvertisement,
       onStatusChange: handleStatusChange,
     });
+  }
+
+  function startScan(): () => void {
+    startDiscovery();
+    startTransportScan();
     return () => {
-      stopTransportScan();
+      stopTransportScan?.();
+      stopTransportScan = null;
       clearSignals();
     };
   }
 
-  return { store, startScan, getLatestSignals };
+  function restartScan(): void {
+    if (!stopTransportScan) return;
+    stopTransportScan();
+    startTransportScan();
+    // Android pauses `discoveryTimer` in the background, and an entry would wait for it.
+    store.setState({ isDiscovering: false });
+  }
+
+  return { store, startScan, restartScan, getLatestSignals };
 }

@@ -8,11 +8,14 @@ import { Platform } from 'react-native';
 import { signInAccount } from '@/api/auth';
 import type { FirebaseClients } from '@/api/firebaseClients';
 import { App } from '@/App';
+import { FakeHeadsetTrigger } from '@/dev/fakes/FakeHeadsetTrigger';
+import { FakeLinkSource } from '@/dev/fakes/FakeLinkSource';
 import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
 import { FakeReader } from '@/dev/fakes/FakeReader';
 import { FakeReaderTransport } from '@/dev/fakes/FakeReaderTransport';
 import { FakeSecureStorage } from '@/dev/fakes/FakeSecureStorage';
 import { FakeSpeechRecognizer } from '@/dev/fakes/FakeSpeechRecognizer';
+import { FakeSpeechSynthesizer } from '@/dev/fakes/FakeSpeechSynthesizer';
 import { MemoryKeyValueStorage } from '@/dev/fakes/MemoryKeyValueStorage';
 import type { AccountFixture } from '@/dev/fixtures/accountFixture';
 import type { MemberFixture } from '@/dev/fixtures/memberFixture';
@@ -47,6 +50,9 @@ export class TestPhone {
   readonly secureStorage = new FakeSecureStorage();
   readonly readerTransport = new FakeReaderTransport();
   readonly speechRecognizer = new FakeSpeechRecognizer();
+  readonly speechSynthesizer = new FakeSpeechSynthesizer();
+  readonly headsetTrigger = new FakeHeadsetTrigger();
+  readonly linkSource = new FakeLinkSource();
 
   private readonly firebaseAppName = randomUUID();
   private readonly networkMonitor = new FakeNetworkMonitor();
@@ -77,6 +83,9 @@ export class TestPhone {
       networkMonitor: this.networkMonitor,
       readerTransport: this.readerTransport,
       speechRecognizer: this.speechRecognizer,
+      speechSynthesizer: this.speechSynthesizer,
+      headsetTrigger: this.headsetTrigger,
+      linkSource: this.linkSource,
     };
     const view = render(<App services={services} />);
     this.appProcess = { view, firebase, networkProxy };
