@@ -46,6 +46,7 @@ service cloud.firestore {
     // An owner needs no claims: a missing document is how the app finds an unfinished registration.
     match /users/{userId} {
       allow get: if isOwner(userId);
+      allow list: if resource.data.role == 'staff' && isCentreStaff(resource.data.centreId);
     }
 
     match /members/{memberId} {

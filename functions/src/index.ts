@@ -6,13 +6,17 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
+import { handleResumeAccountDeletions } from './accounts/accountDeletions';
+import { handleDeleteAccount } from './accounts/deleteAccount';
 import { handleBookLesson } from './bookings/bookLesson';
 import { handleCancelLesson } from './bookings/cancelLesson';
 import { handleFinalizeBookings } from './bookings/finalizeBookings';
 import { serializeByLesson } from './bookings/serializeByLesson';
 import { handleSetBookingState } from './bookings/setBookingState';
+import { handleUpdateCentre } from './centres/updateCentre';
 import {
   authorizeMember,
+  authorizeMemberClaims,
   authorizeSignedIn,
   authorizeStaff,
   authorizeUser,
@@ -30,11 +34,17 @@ import { handleUpdateLesson } from './lessons/updateLesson';
 import { handleLinkMember } from './members/linkMember';
 import { handleRegisterMember } from './members/registerMember';
 import { handleSetMemberStatus } from './members/setMemberStatus';
+import { handleUpdateCardNumber } from './members/updateCardNumber';
+import { handleUpdateMemberProfile } from './members/updateMemberProfile';
 import { handleUploadPresence } from './presences/uploadPresence';
 import { handleSaveProgramme } from './programmes/saveProgramme';
+import { handleDeleteReader } from './readers/deleteReader';
 import { handleGetAccessList } from './readers/getAccessList';
+import { handleListReaderTokens } from './readers/listReaderTokens';
 import { handleRotateReaderToken } from './readers/rotateReaderToken';
+import { handleSaveReader } from './readers/saveReader';
 import { handleCreateStaffAccount } from './staff/createStaffAccount';
+import { handleDeleteStaffAccount } from './staff/deleteStaffAccount';
 
 const MEDIA_DIRECTORY = path.join(__dirname, '../media');
 
@@ -58,6 +68,27 @@ export const setMemberStatus = defineCallable(
   authorizeStaff,
   handleSetMemberStatus,
 );
+export const updateCardNumber = defineCallable(
+  'updateCardNumber',
+  authorizeStaff,
+  handleUpdateCardNumber,
+);
+export const updateMemberProfile = defineCallable(
+  'updateMemberProfile',
+  authorizeMember,
+  handleUpdateMemberProfile,
+);
+
+export const deleteAccount = defineCallable(
+  'deleteAccount',
+  authorizeMemberClaims,
+  handleDeleteAccount,
+  { timeoutSeconds: 540 },
+);
+export const resumeAccountDeletions = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: 540 },
+  () => handleResumeAccountDeletions(createServerContext(app)),
+);
 
 export const registerDevice = defineCallable(
   'registerDevice',
@@ -76,6 +107,12 @@ export const createStaffAccount = defineCallable(
   authorizeStaff,
   handleCreateStaffAccount,
 );
+export const deleteStaffAccount = defineCallable(
+  'deleteStaffAccount',
+  authorizeStaff,
+  handleDeleteStaffAccount,
+);
+export const updateCentre = defineCallable('updateCentre', authorizeStaff, handleUpdateCentre);
 
 export const uploadPresence = defineCallable(
   'uploadPresence',
@@ -124,6 +161,13 @@ export const getExerciseMedia = onRequest((request, response) =>
   handleGetExerciseMedia(MEDIA_DIRECTORY, request, response),
 );
 
+export const saveReader = defineCallable('saveReader', authorizeStaff, handleSaveReader);
+export const deleteReader = defineCallable('deleteReader', authorizeStaff, handleDeleteReader);
+export const listReaderTokens = defineCallable(
+  'listReaderTokens',
+  authorizeStaff,
+  handleListReaderTokens,
+);
 export const rotateReaderToken = defineCallable(
   'rotateReaderToken',
   authorizeStaff,

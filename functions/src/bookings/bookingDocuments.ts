@@ -1,5 +1,10 @@
 import { bookingSchema, type Booking } from '@varco/domain/lessons/booking';
-import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import { getCollection } from '../common/collections';
 import type { ServerTransactionContext } from '../common/runTransaction';
@@ -68,4 +73,16 @@ export function addBooking(context: ServerTransactionContext, booking: Booking):
 export function cancelBooking(context: ServerTransactionContext, booking: Booking): void {
   writeBooking(context, { ...booking, state: 'cancelled', notice: null });
   incrementBookedCount(context, booking.lessonId, -1);
+}
+
+/** Deletes the bookings, and subtracts the active ones from the `bookedCount` of their lessons. */
+export async function deleteBookings(
+  context: ServerTransactionContext,
+  references: DocumentReference[],
+): Promise<void> {
+  const bookingIds = references.map((reference) => reference.id);
+  for (const { lessonId } of await readActiveBookings(context, bookingIds)) {
+    incrementBookedCount(context, lessonId, -1);
+  }
+  for (const reference of references) context.transaction.delete(reference);
 }

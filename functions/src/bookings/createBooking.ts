@@ -4,9 +4,9 @@ import { getBookingId, type Booking } from '@varco/domain/lessons/booking';
 import type { BookingRefusal, StaffBookingRequest } from '@varco/domain/lessons/bookingRules';
 import { getLessonInterval, MAX_DURATION_MIN, type Lesson } from '@varco/domain/lessons/lesson';
 
-import { getAccessibleData, getCollection } from '../common/collections';
 import { RefusalError } from '../common/RefusalError';
 import type { TransactionContext } from '../common/runTransaction';
+import { readMember } from '../members/readMember';
 import { resolveAttendance } from './attendance';
 import { addBooking } from './bookingDocuments';
 import { buildMemberBookingsQuery, queryActiveBookings } from './bookingQueries';
@@ -59,10 +59,8 @@ export async function createBooking(
   booking: Booking,
   findRefusal: BookingRule,
 ): Promise<void> {
-  const { firestore, transaction, caller } = context;
   // Read in the transaction, so a suspension either refuses this booking or finds it committed.
-  const memberReference = getCollection(firestore, 'members').doc(booking.memberId);
-  const member = getAccessibleData(await transaction.get(memberReference), caller);
+  const { member } = await readMember(context, booking.memberId);
   const request = { lesson, memberStatus: member.status };
   // Most simultaneous requests are refused here, without the cost of the lock and the query.
   assertBookable(lesson.id, { ...request, bookedIntervals: [] }, findRefusal);

@@ -43,8 +43,10 @@ interface PresenceDocument extends Omit<Presence, 'id' | 'at'> {
 }
 
 /** Keyed by device id. Never deleted, or a reader that polls for changes would miss the revocation. */
-interface CredentialDocument extends Pick<Device, 'memberId' | 'centreId' | 'deviceCode'> {
-  secretHash: string;
+interface CredentialDocument extends Pick<Device, 'centreId' | 'deviceCode'> {
+  /** Absent, like `secretHash`, once the member's account has been deleted. */
+  memberId?: string;
+  secretHash?: string;
   /** True while both the device and its member are active. */
   isActive: boolean;
   /** The commit time of the last write, which the access list cursor follows. */
@@ -52,7 +54,7 @@ interface CredentialDocument extends Pick<Device, 'memberId' | 'centreId' | 'dev
 }
 
 /** Keyed by centre and normalized card number, which makes the number unique in its centre. */
-interface CardNumberDocument {
+export interface CardNumberDocument {
   centreId: string;
   memberId: string;
 }
@@ -81,8 +83,8 @@ interface BookingDocument extends Omit<
   notice: { kind: BookingNotice['kind']; previousStartAt: Timestamp; createdAt: Timestamp } | null;
 }
 
-/** Keyed by member id. Separate from the member, so that taking the lock notifies no listener. */
-interface MemberLockDocument {
+/** Keyed by member or centre id. Separate from both, so that taking the lock notifies no listener. */
+interface LockDocument {
   lockedAt: Timestamp;
 }
 
@@ -95,15 +97,23 @@ interface ProgrammeActivationDocument {
   programmeId: string;
 }
 
+/** Keyed by user id. Exists from the start of an account's deletion until its last step. */
+interface AccountDeletionDocument {
+  startedAt: Timestamp;
+}
+
 interface DocumentsByCollection {
+  accountDeletions: AccountDeletionDocument;
   bookings: BookingDocument;
   cardNumbers: CardNumberDocument;
+  centreLocks: LockDocument;
   centres: Omit<Centre, 'id'>;
   credentials: CredentialDocument;
+  deletedReaders: Pick<Reader, 'centreId'>;
   devices: DeviceDocument;
   exercises: Omit<Exercise, 'id'>;
   lessons: LessonDocument;
-  memberLocks: MemberLockDocument;
+  memberLocks: LockDocument;
   members: MemberDocument;
   presences: PresenceDocument;
   programmeActivations: ProgrammeActivationDocument;

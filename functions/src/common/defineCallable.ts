@@ -30,6 +30,7 @@ const ERROR_CODES_BY_REASON: Partial<Record<RefusalReason, FunctionsErrorCode>> 
   emailInUse: 'already-exists',
   cardNumberInUse: 'already-exists',
   deviceCodeInUse: 'already-exists',
+  bleNameInUse: 'already-exists',
   deviceLimitReached: 'resource-exhausted',
 };
 

@@ -7,8 +7,8 @@ import type { CallableContext } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
 import { runTransaction } from '../common/runTransaction';
 import { activatePendingDevice } from '../devices/deviceWrites';
+import { reserveCardNumber } from './cardNumberReservations';
 import { readMemberWithDevices } from './readMemberWithDevices';
-import { reserveCardNumber } from './reserveCardNumber';
 
 function isLinkedToCard(member: MemberDocument, cardNumber: string): boolean {
   return (

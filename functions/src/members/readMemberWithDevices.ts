@@ -1,17 +1,9 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
-
-import {
-  getAccessibleData,
-  getCollection,
-  type DeviceDocument,
-  type MemberDocument,
-} from '../common/collections';
+import type { DeviceDocument } from '../common/collections';
 import type { TransactionContext } from '../common/runTransaction';
 import { readDevice } from '../devices/readDevice';
+import { readMember, type StoredMember } from './readMember';
 
-interface MemberWithDevices {
-  memberReference: DocumentReference<MemberDocument, MemberDocument>;
-  member: MemberDocument;
+interface MemberWithDevices extends StoredMember {
   devices: DeviceDocument[];
 }
 
@@ -23,9 +15,7 @@ export async function readMemberWithDevices(
   context: TransactionContext,
   memberId: string,
 ): Promise<MemberWithDevices> {
-  const { firestore, transaction, caller } = context;
-  const memberReference = getCollection(firestore, 'members').doc(memberId);
-  const member = getAccessibleData(await transaction.get(memberReference), caller);
+  const { memberReference, member } = await readMember(context, memberId);
   // Read by id: a query in a transaction locks more than its results, which blocks other members.
   const devices = await Promise.all(
     member.recentDeviceIds.map((deviceId) => readDevice(context, deviceId)),

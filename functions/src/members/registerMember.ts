@@ -50,6 +50,11 @@ export async function handleRegisterMember(context: Context, input: Input): Prom
     const storedUser = (await transaction.get(userReference)).data();
     if (storedUser) return storedUser;
 
+    const deletionReference = getCollection(firestore, 'accountDeletions').doc(caller.userId);
+    if ((await transaction.get(deletionReference)).exists) {
+      throw new RefusalError('unauthenticated', `userId=${caller.userId}: deletion in progress`);
+    }
+
     const user: UserDocument = { email, role: 'member', centreId: input.centreId };
     transaction.create(userReference, user);
     transaction.create(getCollection(firestore, 'members').doc(caller.userId), {

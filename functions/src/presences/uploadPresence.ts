@@ -11,6 +11,7 @@ import { RefusalError } from '../common/RefusalError';
 import { runTransaction, type TransactionContext } from '../common/runTransaction';
 import { readDevice } from '../devices/readDevice';
 import { assertReaderExists } from '../readers/assertReaderExists';
+import { isReaderDeleted } from '../readers/isReaderDeleted';
 
 const MAX_FUTURE_OFFSET_MS = 5 * MINUTE_MS;
 
@@ -20,7 +21,7 @@ async function validatePacket(
 ): Promise<void> {
   const reference = getCollection(firestore, 'credentials').doc(packet.deviceCode);
   const credential = getAccessibleData(await transaction.get(reference), caller);
-  if (!hasValidSignature(packet, credential.secretHash)) {
+  if (!credential.secretHash || !hasValidSignature(packet, credential.secretHash)) {
     throw new RefusalError(
       'invalidSignature',
       `packet.sig: not signed by deviceCode=${packet.deviceCode}`,
@@ -57,7 +58,8 @@ export async function handleUploadPresence(
     const reference = getCollection(firestore, 'presences').doc(getPresenceId(packet));
     if ((await transaction.get(reference)).exists) return;
     assertDeviceWasActive(await readDevice(context, packet.deviceCode), packet);
-    await assertReaderExists(context, readerId);
+    // A presence that was queued offline can arrive after its reader has been deleted.
+    if (!(await isReaderDeleted(context, readerId))) await assertReaderExists(context, readerId);
 
     const presenceTime = packet.ts * SECOND_MS;
     if (result === 'granted') await recordAttendance(context, caller.userId, presenceTime);

@@ -2,10 +2,11 @@ import type { CallableInput } from '@varco/domain/callables';
 import type { Programme } from '@varco/domain/training/programme';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { assertOverwritable, getAccessibleData, getCollection } from '../common/collections';
+import { assertOverwritable, getCollection } from '../common/collections';
 import type { CallableContext } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
 import { runTransaction, type TransactionContext } from '../common/runTransaction';
+import { readMember } from '../members/readMember';
 
 /** Takes no lock, because an exercise is never deleted and never changes its centre. */
 async function assertExercisesExist(
@@ -48,8 +49,7 @@ export async function handleSaveProgramme(
 
   return runTransaction(callableContext, async (context) => {
     const { firestore, transaction, caller, now } = context;
-    const memberReference = getCollection(firestore, 'members').doc(fields.memberId);
-    const { centreId } = getAccessibleData(await transaction.get(memberReference), caller);
+    const { centreId } = (await readMember(context, fields.memberId)).member;
     const reference = getCollection(firestore, 'programmes').doc(id);
     assertOverwritable(await transaction.get(reference), caller);
 

@@ -25,7 +25,7 @@ export async function readAccessListPage(
   const credentials = snapshot.docs
     .slice(0, ACCESS_LIST_PAGE_SIZE)
     .map((document) => document.data());
-  const entries = credentials.map(({ deviceCode, secretHash, isActive }) => ({
+  const entries = credentials.map(({ deviceCode, secretHash = null, isActive }) => ({
     deviceCode,
     secretHash: isActive ? secretHash : null,
   }));

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@varco/domain/common/calendar';
 import { Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { runWithCentreLock } from '../centres/runWithCentreLock';
 import { getCollection, type ReaderTokenDocument } from '../common/collections';
 import type { CallableContext, ServerContext } from '../common/context';
 import { hashText } from '../common/crypto';
-import { runTransaction } from '../common/runTransaction';
 import { assertReaderExists } from './assertReaderExists';
 
 /** Readers poll every few seconds, and a write for each poll would cost more than the poll. */
@@ -18,7 +18,7 @@ export function saveReaderToken(
   readerId: string,
   token: string,
 ): Promise<void> {
-  return runTransaction(callableContext, async (context) => {
+  return runWithCentreLock(callableContext, async (context) => {
     const { firestore, transaction, caller, now } = context;
     await assertReaderExists(context, readerId);
     transaction.set(getCollection(firestore, 'readerTokens').doc(readerId), {

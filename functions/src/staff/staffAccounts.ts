@@ -29,6 +29,10 @@ export function isStaffUserId(userId: string): boolean {
   return userId.startsWith(STAFF_USER_ID_PREFIX);
 }
 
+export function isCentreStaffUserId(userId: string, centreId: string): boolean {
+  return userId.startsWith(getUserIdPrefix(centreId));
+}
+
 /**
  * Returns the user id of the centre's Auth account for `email`, creating it if necessary. Nobody
  * knows its password, so only the owner of the mailbox can sign in, after a password reset.
