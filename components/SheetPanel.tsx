@@ -18,6 +18,8 @@ import { useSheetDismissal } from './useSheetDismissal';
 
 export interface SheetContentProps {
   title: string;
+  /** Leaves `title` as the sheet's accessibility label only. */
+  isTitleHidden?: boolean;
   onClose: () => void;
   /** Makes a drag, a backdrop tap and Android's back button ask before calling `onClose`. */
   isDirty?: boolean;
@@ -38,6 +40,7 @@ interface SheetPanelProps extends SheetContentProps {
 /** The visible part of a `BottomSheet`. */
 export function SheetPanel({
   title,
+  isTitleHidden = false,
   onClose,
   isDirty = false,
   isFullHeight = false,
@@ -67,9 +70,11 @@ export function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.dragHandle} />
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
+            {!isTitleHidden && (
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+            )}
           </View>
         </GestureDetector>
         {isFullHeight ? (

@@ -22,9 +22,13 @@ export interface ToastContent {
   icon?: IconName;
 }
 
+export function getToastText({ title, message }: Pick<ToastContent, 'title' | 'message'>): string {
+  return [title, message].filter(Boolean).join('. ');
+}
+
 /** Shows `content` in the topmost `ToastHost`, announces it and plays the haptic of its tone. */
 export function showToast(content: ToastContent): void {
-  const text = [content.title, content.message].filter(Boolean).join('. ');
+  const text = getToastText(content);
 
   // `show` replaces the previous toast's timer only after a render, and until then that timer can
   // hide the new toast. `hide` clears it synchronously.

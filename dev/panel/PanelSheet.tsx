@@ -10,11 +10,13 @@ import type { DevPhone } from '../phone/devPhone';
 import { AccountSwitcher } from './AccountSwitcher';
 import { PhoneControls } from './PhoneControls';
 import { ReaderControls } from './ReaderControls';
+import { SpeechControls } from './SpeechControls';
 
 const TABS = [
   { value: 'accounts', label: 'Accounts' },
   { value: 'phone', label: 'Phone' },
   { value: 'readers', label: 'Readers' },
+  { value: 'voice', label: 'Voice' },
 ] as const;
 
 interface PanelSheetProps {
@@ -48,6 +50,7 @@ export function PanelSheet({ phone, isVisible, onClose }: PanelSheetProps): Reac
             {tab === 'accounts' && <AccountSwitcher phone={phone} onSwitch={onClose} />}
             {tab === 'phone' && <PhoneControls phone={phone} />}
             {tab === 'readers' && <ReaderControls phone={phone} />}
+            {tab === 'voice' && <SpeechControls phone={phone} onSpeak={onClose} />}
           </ScrollView>
         </View>
       </View>

@@ -49,6 +49,24 @@ export const SETTING_CONTROLS: SettingControls = {
       { value: 'denied', label: 'Deny' },
     ],
   },
+  microphonePermission: {
+    label: 'Microphone permission',
+    options: [
+      { value: 'granted', label: 'Granted' },
+      { value: 'undetermined', label: 'Not asked' },
+      { value: 'denied', label: 'Denied' },
+    ],
+  },
+  recognitionFailure: {
+    label: 'Speech recognition',
+    options: [
+      { value: null, label: 'Normal' },
+      { value: 'network', label: 'No network' },
+      { value: 'unavailable', label: 'Unavailable' },
+      { value: 'languageUnsupported', label: 'Language missing' },
+      { value: 'interrupted', label: 'Interrupted' },
+    ],
+  },
   sendFailure: {
     label: 'Reader reply',
     options: [

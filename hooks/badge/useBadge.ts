@@ -5,6 +5,7 @@ import {
 import { useStore } from 'zustand';
 
 import { useMemberSession } from '../useMemberSession';
+import { useVoiceCommand, type VoiceControl } from '../voice/useVoiceCommand';
 import type { BlockingStatus } from './useBluetoothNotice';
 import { type DetectedReader, useDetectedReaders } from './useDetectedReaders';
 import { type EntryControl, useEntryRequest } from './useEntryRequest';
@@ -15,6 +16,7 @@ interface BadgeState extends EntryControl {
   /** Null when Bluetooth is ready, and before its status is known, so that Open shows at once. */
   blockingStatus: BlockingStatus | null;
   detectedReaders: DetectedReader[];
+  voice: VoiceControl;
 }
 
 export function useBadge(): BadgeState {
@@ -26,6 +28,11 @@ export function useBadge(): BadgeState {
   );
   const detectedReaders = useDetectedReaders(scanner);
   const entryControl = useEntryRequest(scanner, availability);
+  const voice = useVoiceCommand({
+    requestEntry: entryControl.requestEntry,
+    isEntryAvailable: availability === 'available' && blockingStatus === null,
+    isHeadsetActive: false,
+  });
 
-  return { availability, blockingStatus, detectedReaders, ...entryControl };
+  return { availability, blockingStatus, detectedReaders, voice, ...entryControl };
 }

@@ -1,46 +1,49 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 
-import { useErrorToast } from '../useErrorToast';
-
 export const RESULT_DURATION_MS = 1500;
 
 export type EntryPhase = 'idle' | 'sending' | 'succeeded' | 'failed';
 
+export interface EntryReport {
+  isGranted: boolean;
+  /** What the toast said. */
+  text: string;
+}
+
 interface EntryPhaseControl {
   phase: EntryPhase;
-  /** `attemptEntry` resolves with whether entry was granted. It is called only in phase `idle`. */
-  runAttempt: (attemptEntry: () => Promise<boolean>) => void;
+  /** Calls `attemptEntry`, which must not reject. Resolves to null instead while locked. */
+  runAttempt: (attemptEntry: () => Promise<EntryReport>) => Promise<EntryReport | null>;
 }
 
 /** The lock lasts through the result phase, because a reader can reply between two fast taps. */
 export function useEntryPhase(): EntryPhaseControl {
-  const showErrorToast = useErrorToast();
   const [phase, setPhase] = useState<EntryPhase>('idle');
-  // `phase` is stale until the next render, and a second tap can arrive before that.
-  const isLockedRef = useRef(false);
+  // `phase` is stale until the next render, and a second tap can arrive before that. The lock is
+  // a timestamp because Android pauses the timer below in the background.
+  const lockedUntilRef = useRef(0);
 
   useEffect(() => {
     if (phase === 'idle' || phase === 'sending') return undefined;
     const timer = setTimeout(() => {
-      isLockedRef.current = false;
+      lockedUntilRef.current = 0;
       setPhase('idle');
     }, RESULT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [phase]);
 
-  function runAttempt(attemptEntry: () => Promise<boolean>): void {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
+  async function runAttempt(attemptEntry: () => Promise<EntryReport>): Promise<EntryReport | null> {
+    if (Date.now() < lockedUntilRef.current) return null;
+    lockedUntilRef.current = Infinity;
     setPhase('sending');
-    attemptEntry().then(
-      (isGranted) => setPhase(isGranted ? 'succeeded' : 'failed'),
-      (error: unknown) => {
-        showErrorToast(error);
-        setPhase('failed');
-      },
-    );
+    const pendingReport = attemptEntry();
     void impactAsync(ImpactFeedbackStyle.Medium);
+
+    const report = await pendingReport;
+    lockedUntilRef.current = Date.now() + RESULT_DURATION_MS;
+    setPhase(report.isGranted ? 'succeeded' : 'failed');
+    return report;
   }
 
   return { phase, runAttempt };

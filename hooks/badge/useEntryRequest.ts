@@ -5,16 +5,17 @@ import type { ReaderCriteria } from '@varco/domain/access/readerSelection';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/showToast';
+import { getToastText, showToast, type ToastContent } from '@/components/showToast';
 import type { ReaderScanner } from '@/services/reader/readerScanner';
 import { sendCredential } from '@/services/reader/sendCredential';
 import { createPresenceRecord, type PresenceRecord } from '@/store/records/presenceRecord';
 
 import { useDeviceCredential } from '../useDeviceCredential';
+import { useErrorMessage } from '../useErrorMessage';
 import { useMemberRuntime } from '../useMemberRuntime';
 import { useMemberSession } from '../useMemberSession';
 import { useServices } from '../useServices';
-import { type EntryPhase, useEntryPhase } from './useEntryPhase';
+import { type EntryPhase, type EntryReport, useEntryPhase } from './useEntryPhase';
 import { useOutcomeToast } from './useOutcomeToast';
 
 export interface EntryRequest extends ReaderCriteria {
@@ -25,8 +26,16 @@ export interface EntryControl {
   phase: EntryPhase;
   /** The request that `phase` describes, or null in phase `idle`. */
   activeRequest: EntryRequest | null;
-  /** Sends the credential, reports the outcome and saves the presence, for every input method. */
-  requestEntry: (request: EntryRequest) => void;
+  /**
+   * Sends the credential, reports the outcome and saves the presence, for every input method.
+   * Resolves to null when the request is ignored.
+   */
+  requestEntry: (request: EntryRequest) => Promise<EntryReport | null>;
+}
+
+function reportEntry(toast: ToastContent, isGranted = false): EntryReport {
+  showToast(toast);
+  return { isGranted, text: getToastText(toast) };
 }
 
 export function useEntryRequest(
@@ -38,7 +47,8 @@ export function useEntryRequest(
   const { member, readers } = useMemberSession();
   const { recordStore } = useMemberRuntime();
   const deviceCredential = useDeviceCredential();
-  const showOutcomeToast = useOutcomeToast();
+  const getOutcomeToast = useOutcomeToast();
+  const getErrorMessage = useErrorMessage();
   const { phase, runAttempt } = useEntryPhase();
   const [lastRequest, setLastRequest] = useState<EntryRequest | null>(null);
 
@@ -52,26 +62,32 @@ export function useEntryRequest(
   async function attemptEntry(
     credential: DeviceCredential,
     request: EntryRequest,
-  ): Promise<boolean> {
+  ): Promise<EntryReport> {
     setLastRequest(request);
     const { method, ...criteria } = request;
     const outcome = await sendCredential({ transport, scanner, credential, readers }, criteria);
-    showOutcomeToast(outcome);
-    if (outcome.type !== 'replied') return false;
+    const isGranted = outcome.type === 'replied' && outcome.reply.result === 'granted';
+    const report = reportEntry(getOutcomeToast(outcome), isGranted);
 
-    const { packet, reader } = outcome;
-    const { result } = outcome.reply;
-    savePresence(createPresenceRecord({ packet, member, readerId: reader.id, result, method }));
-    return result === 'granted';
+    if (outcome.type === 'replied') {
+      const { packet, reader } = outcome;
+      const { result } = outcome.reply;
+      savePresence(createPresenceRecord({ packet, member, readerId: reader.id, result, method }));
+    }
+    return report;
   }
 
-  function requestEntry(request: EntryRequest): void {
+  function reportError(error: unknown): EntryReport {
+    return reportEntry({ tone: 'danger', title: getErrorMessage(error) });
+  }
+
+  async function requestEntry(request: EntryRequest): Promise<EntryReport | null> {
     if (availability === 'deviceDisabled') {
       const title = t('badge.availability.deviceDisabled.title');
-      showToast({ tone: 'danger', icon: 'cellphone-off', title });
-    } else if (availability === 'available' && deviceCredential) {
-      runAttempt(() => attemptEntry(deviceCredential, request));
+      return reportEntry({ tone: 'danger', icon: 'cellphone-off', title });
     }
+    if (availability !== 'available' || !deviceCredential) return null;
+    return runAttempt(() => attemptEntry(deviceCredential, request).catch(reportError));
   }
 
   return { phase, activeRequest: phase === 'idle' ? null : lastRequest, requestEntry };

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, type ToastContent } from '@/components/showToast';
+import type { ToastContent } from '@/components/showToast';
 import type { EntryOutcome } from '@/services/reader/sendCredential';
 
 import { useFormatter } from '../useFormatter';
 
-/** Returns a function that reports an entry's outcome as a toast, with its haptic. */
-export function useOutcomeToast(): (outcome: EntryOutcome) => void {
+/** Returns a function that gives the toast content for an entry's outcome. */
+export function useOutcomeToast(): (outcome: EntryOutcome) => ToastContent {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
 
@@ -41,5 +41,5 @@ export function useOutcomeToast(): (outcome: EntryOutcome) => void {
     };
   }
 
-  return (outcome) => showToast(getToastContent(outcome));
+  return getToastContent;
 }

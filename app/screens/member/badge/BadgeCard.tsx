@@ -9,21 +9,34 @@ import { StatusChip, type StatusChipProps } from '@/components/StatusChip';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useMemberSession } from '@/hooks/useMemberSession';
-import { spacingScale } from '@/theme';
+import { useHandsFreeSettings } from '@/hooks/voice/useHandsFreeSettings';
+import { useVoiceLocale } from '@/hooks/voice/useVoiceLocale';
+import { controlSize, spacingScale } from '@/theme';
 
+import { MicrophoneButton } from './MicrophoneButton';
 import { OpenButton } from './OpenButton';
 import { type OpenButtonState, TONES_BY_STATE } from './openButtonState';
 
 interface BadgeCardProps {
   state: OpenButtonState;
   targetReader: Reader | null;
+  hasMicrophone: boolean;
   onOpen: () => void;
+  onListen: () => void;
 }
 
-export function BadgeCard({ state, targetReader, onOpen }: BadgeCardProps): ReactElement {
+export function BadgeCard({
+  state,
+  targetReader,
+  hasMicrophone,
+  onOpen,
+  onListen,
+}: BadgeCardProps): ReactElement {
   const { t } = useTranslation();
   const { cardNumber } = useMemberSession().member;
   const isConnected = useIsConnected();
+  const { isVoiceEnabled } = useHandsFreeSettings().settings;
+  const { examplePhrases } = useVoiceLocale();
   const tone = TONES_BY_STATE[state];
   const isDisabled = state === 'disabled';
 
@@ -41,30 +54,37 @@ export function BadgeCard({ state, targetReader, onOpen }: BadgeCardProps): Reac
   function getHint(): string {
     if (isDisabled) return t('badge.availability.deviceDisabled.message');
     if (state === 'sending') return t('badge.sendingHint');
-    return targetReader ? t('badge.tapHint') : t('badge.searchHint');
+    if (!targetReader) return t('badge.searchHint');
+    if (hasMicrophone && isVoiceEnabled) return t('voice.badgeHint', examplePhrases);
+    return t('badge.tapHint');
   }
 
   return (
     <SurfaceCard tone={isDisabled ? undefined : tone}>
       {!isDisabled && <RadialGlow tone={tone} centerY="46%" />}
-      <View style={styles.header}>
-        <AppText variant="overline" color="textMuted" style={styles.cardNumber}>
+      <View style={styles.row}>
+        <AppText variant="overline" color="textMuted" style={styles.rowText}>
           {cardNumber && t('badge.cardNumber', { cardNumber })}
         </AppText>
         <StatusChip {...getChipProps()} />
       </View>
       <OpenButton state={state} accessibilityHint={getTitle()} onPress={onOpen} />
-      <View>
-        <AppText variant="bodyStrong">{getTitle()}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {getHint()}
-        </AppText>
+      <View style={[styles.row, styles.footer]}>
+        <View style={styles.rowText}>
+          <AppText variant="bodyStrong">{getTitle()}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {getHint()}
+          </AppText>
+        </View>
+        {hasMicrophone && <MicrophoneButton onListen={onListen} />}
       </View>
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
-  cardNumber: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  rowText: { flex: 1 },
+  // The card keeps its height when the microphone button appears.
+  footer: { minHeight: controlSize.touchTarget },
 });

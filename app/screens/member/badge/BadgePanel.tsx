@@ -6,13 +6,21 @@ import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
 import { ActivationNotice } from './ActivationNotice';
 import { BadgeCard } from './BadgeCard';
 import { BluetoothNotice } from './BluetoothNotice';
+import { ListeningSheet } from './ListeningSheet';
 import { ReaderList } from './ReaderList';
 import { SuspensionNotice } from './SuspensionNotice';
 
 /** Holds the scan state, so that a signal update does not render the rest of the screen. */
 export function BadgePanel(): ReactElement {
-  const { availability, blockingStatus, detectedReaders, phase, activeRequest, requestEntry } =
-    useBadge();
+  const {
+    availability,
+    blockingStatus,
+    detectedReaders,
+    phase,
+    activeRequest,
+    requestEntry,
+    voice,
+  } = useBadge();
   const isDisabled = availability === 'deviceDisabled';
 
   if (availability === 'deviceUnregistered') return <DeviceSetupCard />;
@@ -30,13 +38,16 @@ export function BadgePanel(): ReactElement {
       <BadgeCard
         state={isDisabled ? 'disabled' : phase}
         targetReader={target?.reader ?? null}
-        onOpen={() => requestEntry({ method: 'tap' })}
+        onOpen={() => void requestEntry({ method: 'tap' })}
+        hasMicrophone={voice.isMicrophoneAvailable && !isDisabled}
+        onListen={() => void voice.startListening('voice')}
       />
+      <ListeningSheet voice={voice} />
       {!isDisabled && (
         <ReaderList
           detectedReaders={detectedReaders}
           sendingPeripheralId={phase === 'sending' ? requestedId : undefined}
-          onSelect={(peripheralId) => requestEntry({ method: 'tap', peripheralId })}
+          onSelect={(peripheralId) => void requestEntry({ method: 'tap', peripheralId })}
         />
       )}
     </>
