@@ -3,9 +3,7 @@ import { collection, query, where } from 'firebase/firestore';
 
 import { fetchDocuments } from './documents';
 import type { FirebaseClients } from './firebaseClients';
-
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
+import { splitIntoBatches } from './splitIntoBatches';
 
 /** Resolves to a map that contains each of `memberIds`, with null for a deleted member. */
 type MemberLoader = (memberIds: string[]) => Promise<Map<string, Member | null>>;
@@ -28,11 +26,7 @@ export function createMemberLoader({ firestore }: FirebaseClients, centreId: str
 
   return async (memberIds) => {
     const uncachedIds = memberIds.filter((memberId) => !membersById.has(memberId));
-    const batches: string[][] = [];
-    for (let index = 0; index < uncachedIds.length; index += MAX_IDS_PER_QUERY) {
-      batches.push(uncachedIds.slice(index, index + MAX_IDS_PER_QUERY));
-    }
-    await Promise.all(batches.map(loadBatch));
+    await Promise.all(splitIntoBatches(uncachedIds).map(loadBatch));
     return new Map(membersById);
   };
 }

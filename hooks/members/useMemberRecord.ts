@@ -9,6 +9,7 @@ import { observeSessionDocument } from '@/api/sessionDocuments';
 
 import { useMemberDevices } from '../devices/useMemberDevices';
 import { useActiveProgramme } from '../programmes/useActiveProgramme';
+import { combineQueryStates } from '../combineQueryStates';
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
@@ -35,16 +36,11 @@ export function useMemberRecord(memberId: string): MemberRecord {
   );
   const programme = useActiveProgramme(memberId);
 
-  const queries = [member, devices, programme, presences];
-  const failedQueries = queries.filter((query) => query.error !== null);
-
   return {
     member: member.data,
     devices: devices.data && sortDevicesByState(devices.data),
     programme: programme.data,
     presences: presences.data,
-    isLoading: queries.some((query) => query.isLoading),
-    error: failedQueries[0]?.error ?? null,
-    retryQuery: () => failedQueries.forEach((query) => query.retryQuery()),
+    ...combineQueryStates([member, devices, programme, presences]),
   };
 }

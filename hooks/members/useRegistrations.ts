@@ -1,30 +1,60 @@
+import type { DeviceRequest } from '@varco/domain/access/deviceRequests';
 import type { Member } from '@varco/domain/accounts/member';
 import { matchesTerms, parseSearchTerms } from '@varco/domain/accounts/memberSearch';
 
+import { observeDeviceRequests } from '@/api/deviceRequests';
 import { observePendingMembers } from '@/api/members';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
-interface Registrations extends Omit<LiveQuery<Member[]>, 'data'> {
-  /** Counts every pending member, whatever the search text. Undefined until the first result. */
+type SectionName = 'newMembers' | 'newDevices';
+
+export type RegistrationRow =
+  | { kind: 'title'; id: SectionName }
+  | { kind: 'member'; id: string; member: Member }
+  | { kind: 'device'; id: string; request: DeviceRequest };
+
+interface Registrations extends Omit<LiveQuery<unknown>, 'data'> {
+  /** Counts members and devices, whatever the search text. Undefined until both have loaded. */
   pendingCount: number | undefined;
-  matchingMembers: Member[];
+  rows: RegistrationRow[];
 }
 
-/** Observes the centre's pending members and filters them by name or registration code. */
+function buildSection(name: SectionName, rows: RegistrationRow[]): RegistrationRow[] {
+  return rows.length === 0 ? [] : [{ kind: 'title', id: name }, ...rows];
+}
+
+/** Observes the centre's new members and new phones, and filters them by name or registration code. */
 export function useRegistrations(searchText: string): Registrations {
   const { firebase } = useServices();
   const centreId = useSession().centre.id;
-  const { data: members, ...queryState } = useLiveQuery(
+  const members = useLiveQuery(
     ['pendingMembers', centreId],
     observePendingMembers(firebase, centreId),
   );
-
-  const terms = parseSearchTerms(searchText);
-  const matchingMembers = (members ?? []).filter(({ name, registrationCode }) =>
-    matchesTerms(terms, name, registrationCode),
+  const requests = useLiveQuery(
+    ['deviceRequests', centreId],
+    observeDeviceRequests(firebase, centreId),
   );
-  return { ...queryState, pendingCount: members?.length, matchingMembers };
+  const terms = parseSearchTerms(searchText);
+
+  function matchesSearch({ name, registrationCode }: Member): boolean {
+    return matchesTerms(terms, name, registrationCode);
+  }
+
+  const memberRows = (members.data ?? [])
+    .filter(matchesSearch)
+    .map((member): RegistrationRow => ({ kind: 'member', id: member.id, member }));
+  const deviceRows = (requests.data ?? [])
+    .filter(({ member }) => matchesSearch(member))
+    .map((request): RegistrationRow => ({ kind: 'device', id: request.device.id, request }));
+
+  return {
+    ...combineQueryStates([members, requests]),
+    pendingCount: members.data && requests.data && members.data.length + requests.data.length,
+    rows: [...buildSection('newMembers', memberRows), ...buildSection('newDevices', deviceRows)],
+  };
 }

@@ -14,19 +14,59 @@ export const members = {
     pendingCount: '{{count, number}} waiting',
     searchLabel: 'Name or code',
     newMembers: 'New members',
+    newDevices: 'New phones',
     cardNumberLabel: 'Customer card number',
     link: 'Link',
     linked: 'Card linked',
     linkedMessage: '{{name}} is now a member.',
     reject: 'Reject',
-    rejectTitle: 'Reject this registration?',
-    rejectMessage: '{{name}} will see that it wasn’t accepted, and won’t be able to open the door.',
-    rejectConfirm: 'Reject registration',
-    rejected: 'Registration rejected',
     emptyTitle: 'Nobody is waiting',
-    emptyMessage: 'People who register in the app appear here straight away.',
+    emptyMessage: 'New members and new phones appear here straight away.',
     noResultsTitle: 'No registration found',
     noResultsMessage: 'Check the name, or ask for the 6-character code on their phone.',
+  },
+  deviceRequests: {
+    replacement: '{{device}} replaces {{replacedDevice}}',
+    activateLabel: 'Activate phone: {{name}}',
+    rejectLabel: 'Reject phone: {{name}}',
+    rejectTitle: 'Reject {{device}}?',
+    rejectMessage:
+      'This phone won’t open the door. {{name}} stays a member, and a phone that is already active keeps working.',
+    rejectConfirm: 'Reject phone',
+    rejected: 'Phone rejected',
+  },
+  statusChange: {
+    reject: {
+      label: 'Reject registration',
+      title: 'Reject this registration?',
+      message: '{{name}} will see that it wasn’t accepted, and won’t be able to open the door.',
+      success: 'Registration rejected',
+    },
+    undoRejection: {
+      label: 'Undo rejection',
+      title: 'Undo this rejection?',
+      message: '{{name}} goes back to Registrations, where you can link a card.',
+      success: 'Back in Registrations',
+    },
+    suspend: {
+      label: 'Suspend member',
+      title: 'Suspend this member?',
+      message:
+        '{{name}} won’t be able to open the door or book lessons. Their future bookings will be cancelled, and reinstating won’t bring them back.',
+      success: 'Member suspended',
+    },
+    reinstate: {
+      label: 'Reinstate member',
+      title: 'Reinstate this member?',
+      message:
+        '{{name}} will be able to book lessons again, and to open the door with an active phone.',
+      success: 'Member reinstated',
+    },
+  },
+  cardCorrection: {
+    title: 'Correct card number',
+    message: '{{name}} keeps the same phone, bookings and visits.',
+    saved: 'Card number saved',
   },
   search: {
     title: 'Members',
@@ -48,6 +88,7 @@ export const members = {
   },
   record: {
     title: 'Member',
+    actions: 'Member actions',
     notFoundTitle: 'Member not found',
     notFoundMessage: 'This account may have been deleted.',
     recentPresences: 'Recent visits',

@@ -1,4 +1,5 @@
-import { DAY_MS, type EpochMs } from '../common/calendar';
+import { DAY_MS } from '../common/calendar';
+import type { EpochMs } from '../common/fields';
 import type { Device } from './device';
 
 export const RECENTLY_DISABLED_WINDOW_MS = 14 * DAY_MS;

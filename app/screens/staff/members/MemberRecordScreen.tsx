@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { useMemberRecord } from '@/hooks/members/useMemberRecord';
 
 import { MemberProgramme } from '../programmes/MemberProgramme';
+import { MemberActionMenu } from './MemberActionMenu';
 import { MemberDevices } from './MemberDevices';
 import { MemberPresences } from './MemberPresences';
 import { MemberSummary, MemberSummaryPlaceholder } from './MemberSummary';
@@ -27,7 +28,11 @@ export function MemberRecordScreen({
     <ScrollScreen
       header={
         <>
-          <ScreenTitleBar title={t('members.record.title')} onBack={() => navigation.goBack()} />
+          <ScreenTitleBar
+            title={t('members.record.title')}
+            onBack={() => navigation.goBack()}
+            actions={member && <MemberActionMenu member={member} />}
+          />
           <QueryErrorBanner error={error} onRetry={retryQuery} />
         </>
       }

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormTextField } from '@/components/FormTextField';
 import { type CardNumberDrafts, useCardLinkForm } from '@/hooks/members/useCardLinkForm';
-import { useMemberRejection } from '@/hooks/members/useMemberRejection';
+import { useMemberStatusChange } from '@/hooks/members/useMemberStatusChange';
 import { spacingScale } from '@/theme';
 
+import { CardNumberField } from '../CardNumberField';
 import { DecisionButtons } from '../DecisionButtons';
 
 interface CardLinkFormProps {
@@ -17,25 +17,12 @@ interface CardLinkFormProps {
 
 export function CardLinkForm({ member, drafts }: CardLinkFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, isSubmitting, submitForm } = useCardLinkForm(member, drafts);
-  const rejection = useMemberRejection(member);
+  const form = useCardLinkForm(member, drafts);
+  const rejection = useMemberStatusChange(member);
 
   return (
     <View style={styles.form}>
-      <FormTextField
-        control={control}
-        name="cardNumber"
-        label={t('members.registrations.cardNumberLabel')}
-        icon="card-account-details-outline"
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        // Card numbers can contain letters, which a number pad lacks.
-        keyboardType="numbers-and-punctuation"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <CardNumberField form={form} />
       <DecisionButtons
         rejectButton={{
           label: t('members.registrations.reject'),
@@ -45,8 +32,8 @@ export function CardLinkForm({ member, drafts }: CardLinkFormProps): ReactElemen
         acceptButton={{
           label: t('members.registrations.link'),
           icon: 'link-variant',
-          isLoading: isSubmitting,
-          onPress: submitForm,
+          isLoading: form.isSubmitting,
+          onPress: form.submitForm,
         }}
       />
     </View>

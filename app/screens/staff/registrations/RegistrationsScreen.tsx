@@ -8,12 +8,13 @@ import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { SearchField } from '@/components/SearchField';
 import { SectionTitle } from '@/components/SectionTitle';
 import type { CardNumberDrafts } from '@/hooks/members/useCardLinkForm';
-import { useRegistrations } from '@/hooks/members/useRegistrations';
+import { type RegistrationRow, useRegistrations } from '@/hooks/members/useRegistrations';
 import { useSession } from '@/hooks/useSession';
 import { spacingScale } from '@/theme';
 
 import { SignOutButton } from '../SignOutButton';
 import { CardLinkForm } from './CardLinkForm';
+import { DeviceRequestCard } from './DeviceRequestCard';
 import { RegistrationCard } from './RegistrationCard';
 import { RegistrationsEmptyView } from './RegistrationsEmptyView';
 
@@ -23,8 +24,7 @@ export function RegistrationsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [expandedMemberId, setExpandedMemberId] = useState<string | null>(null);
   const [drafts] = useState<CardNumberDrafts>(() => new Map());
-  const { matchingMembers, pendingCount, isLoading, error, retryQuery } =
-    useRegistrations(searchText);
+  const { rows, pendingCount, isLoading, error, retryQuery } = useRegistrations(searchText);
   const overline =
     pendingCount === undefined
       ? centre.name
@@ -34,6 +34,22 @@ export function RegistrationsScreen(): ReactElement {
     setSearchText(text);
     // An expanded card that re-entered the results would take the focus from the search field.
     setExpandedMemberId(null);
+  }
+
+  function renderRow(row: RegistrationRow): ReactElement {
+    if (row.kind === 'title') return <SectionTitle title={t(`members.registrations.${row.id}`)} />;
+    if (row.kind === 'device') return <DeviceRequestCard {...row.request} />;
+
+    const isExpanded = row.id === expandedMemberId;
+    return (
+      <RegistrationCard
+        member={row.member}
+        isExpanded={isExpanded}
+        onToggle={() => setExpandedMemberId(isExpanded ? null : row.id)}
+      >
+        <CardLinkForm member={row.member} drafts={drafts} />
+      </RegistrationCard>
+    );
   }
 
   return (
@@ -54,23 +70,10 @@ export function RegistrationsScreen(): ReactElement {
         </>
       }
       contentStyle={styles.content}
-      data={matchingMembers}
-      renderItem={({ item: member }) => (
-        <RegistrationCard
-          member={member}
-          isExpanded={member.id === expandedMemberId}
-          onToggle={() => setExpandedMemberId(member.id === expandedMemberId ? null : member.id)}
-        >
-          <CardLinkForm member={member} drafts={drafts} />
-        </RegistrationCard>
-      )}
+      data={rows}
+      renderItem={({ item }) => renderRow(item)}
       // On Android, clipping a row that the keyboard covers removes the focus from its field.
       removeClippedSubviews={false}
-      ListHeaderComponent={
-        matchingMembers.length > 0 ? (
-          <SectionTitle title={t('members.registrations.newMembers')} />
-        ) : null
-      }
       ListEmptyComponent={
         <RegistrationsEmptyView isLoading={isLoading} pendingCount={pendingCount} />
       }

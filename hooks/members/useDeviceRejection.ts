@@ -1,0 +1,21 @@
+import type { Device } from '@varco/domain/access/device';
+import type { Member } from '@varco/domain/accounts/member';
+import { useTranslation } from 'react-i18next';
+
+import { getDeviceName } from '../devices/getDeviceName';
+import { type CallableAction, useCallableAction } from '../useCallableAction';
+
+export function useDeviceRejection(device: Device, member: Member): CallableAction {
+  const { t } = useTranslation();
+
+  return useCallableAction('disableDevice', {
+    input: { deviceId: device.id },
+    confirmation: {
+      title: t('members.deviceRequests.rejectTitle', { device: getDeviceName(t, device) }),
+      message: t('members.deviceRequests.rejectMessage', { name: member.name }),
+      confirmLabel: t('members.deviceRequests.rejectConfirm'),
+      isDestructive: true,
+    },
+    successTitle: t('members.deviceRequests.rejected'),
+  });
+}
