@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BadgeScreen } from '@/app/screens/member/badge/BadgeScreen';
 import { LessonsScreen } from '@/app/screens/member/lessons/LessonsScreen';
+import { ProfileSettingsScreen } from '@/app/screens/member/profile/ProfileSettingsScreen';
 import { ProgressScreen } from '@/app/screens/member/progress/ProgressScreen';
 import { TrainingScreen } from '@/app/screens/member/training/TrainingScreen';
 
@@ -21,6 +22,7 @@ export function HomeTabs(): ReactElement {
       <Tabs.Screen name="Lessons" getComponent={() => LessonsScreen} />
       <Tabs.Screen name="Training" getComponent={() => TrainingScreen} />
       <Tabs.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tabs.Screen name="ProfileSettings" getComponent={() => ProfileSettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,1 +1,1 @@
-export const profile = {};
+export const profile = { title: 'Profile' };

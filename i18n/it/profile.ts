@@ -1,3 +1,3 @@
 import type { profile as source } from '../en/profile';
 
-export const profile: typeof source = {};
+export const profile: typeof source = { title: 'Profilo' };
