@@ -14,6 +14,7 @@ interface ReaderControlsProps {
 }
 
 export function ReaderControls({ phone }: ReaderControlsProps): ReactElement {
+  const readers = useStore(phone.readersStore);
   const settings = useStore(phone.settingsStore);
 
   function handleChange(bleName: string, rssi: number | null): void {
@@ -22,7 +23,7 @@ export function ReaderControls({ phone }: ReaderControlsProps): ReactElement {
 
   return (
     <SurfaceCard>
-      {phone.readers.map((reader) => (
+      {readers.map((reader) => (
         <OptionGroup
           key={reader.bleName}
           label={`${reader.label} (dBm)`}

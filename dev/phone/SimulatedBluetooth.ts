@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import { FakeReader } from '../fakes/FakeReader';
 import { FakeReaderTransport } from '../fakes/FakeReaderTransport';
 import type { SimulatedReader } from '../server/devServerSchemas';
@@ -15,16 +17,20 @@ export function getReaderRssi(reader: SimulatedReader, settings: DevSettings): n
 /** The fake transport of the dev entry, with one `FakeReader` for each reader in Firestore. */
 export class SimulatedBluetooth {
   readonly transport = new FakeReaderTransport();
+  readonly readersStore = createStore<SimulatedReader[]>(() => []);
   private readonly fakeReaders = new Map<SimulatedReader, FakeReader>();
   private readonly stopPollingByReader = new Map<FakeReader, () => void>();
 
   constructor(readers: SimulatedReader[]) {
-    for (const reader of readers) {
-      const fakeReader = new FakeReader({ ...reader, accessListUrl: ACCESS_LIST_URL });
-      this.fakeReaders.set(reader, fakeReader);
-      this.transport.addReader(fakeReader, null);
-    }
     this.transport.latencyMs = EXCHANGE_DURATION_MS;
+    this.replaceReaders(readers);
+  }
+
+  /** Applies the additions, edits and deletions that staff have made since the last call. */
+  updateReaders(readers: SimulatedReader[], settings: DevSettings): void {
+    if (JSON.stringify(readers) === JSON.stringify(this.readersStore.getState())) return;
+    this.replaceReaders(readers);
+    this.applySettings(settings);
   }
 
   applySettings(settings: DevSettings): void {
@@ -46,5 +52,16 @@ export class SimulatedBluetooth {
   async refreshAccessLists(): Promise<void> {
     const readersInRange = [...this.stopPollingByReader.keys()];
     await Promise.all(readersInRange.map((reader) => reader.refreshAccessList()));
+  }
+
+  private replaceReaders(readers: SimulatedReader[]): void {
+    this.fakeReaders.forEach(({ bleName }) => this.transport.setRssi(bleName, null));
+    this.fakeReaders.clear();
+    for (const reader of readers) {
+      const fakeReader = new FakeReader({ ...reader, accessListUrl: ACCESS_LIST_URL });
+      this.fakeReaders.set(reader, fakeReader);
+      this.transport.addReader(fakeReader, null);
+    }
+    this.readersStore.setState(readers, true);
   }
 }

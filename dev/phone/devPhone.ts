@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 import { signInAccount } from '@/api/auth';
 import { getDeviceInfo } from '@/services/deviceInfo';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
+import { createExpoSpeechRecognizer } from '@/services/speech/expoSpeechRecognizer';
 import type { AppServices } from '@/sync/AppServices';
 
 import type { EmulatorHosts } from '../emulators';
@@ -22,15 +23,19 @@ import { SimulatedBluetooth } from './SimulatedBluetooth';
 
 const SPOKEN_WORD_INTERVAL_MS = 350;
 
+const READER_SYNC_INTERVAL_MS = 3000;
+
 /** One simulated phone: the services that `App` receives, and the controls of the dev panel. */
 export interface DevPhone {
-  readers: SimulatedReader[];
+  readersStore: StoreApi<SimulatedReader[]>;
   settingsStore: StoreApi<DevSettings>;
   speechRecognizer: FakeSpeechRecognizer;
   speechSynthesizer: FakeSpeechSynthesizer;
   headsetTrigger: FakeHeadsetTrigger;
   linkSource: FakeLinkSource;
-  createServices: (settings: Pick<DevSettings, 'language' | 'hasRealBluetooth'>) => AppServices;
+  createServices: (
+    settings: Pick<DevSettings, 'language' | 'hasRealBluetooth' | 'hasRealAudio'>,
+  ) => AppServices;
   updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
   switchAccount: (email: string, password?: string) => Promise<void>;
   refreshAccessLists: () => Promise<void>;
@@ -74,20 +79,27 @@ export async function createDevPhone({
     return proxyHosts;
   }
 
+  async function syncReaders(): Promise<void> {
+    const { readers } = await fetchEnvironment();
+    bluetooth.updateReaders(readers, settingsStore.getState());
+  }
+
   const firebase = createEmulatorClients(phoneName, await applySettings());
   await bluetooth.refreshAccessLists();
+  // The next interval retries a failed request.
+  setInterval(() => void Promise.allSettled([syncReaders()]), READER_SYNC_INTERVAL_MS);
 
   return {
-    readers: environment.readers,
+    readersStore: bluetooth.readersStore,
     settingsStore,
     ...headsetFakes,
     speechRecognizer,
-    createServices: ({ language, hasRealBluetooth }) => ({
+    createServices: ({ language, hasRealBluetooth, hasRealAudio }) => ({
       ...storage,
       ...headsetFakes,
       firebase,
       networkMonitor,
-      speechRecognizer,
+      speechRecognizer: hasRealAudio ? createExpoSpeechRecognizer() : speechRecognizer,
       deviceInfo: { ...getDeviceInfo(), ...(language && { languageTags: [language] }) },
       readerTransport: hasRealBluetooth
         ? createBleReaderTransport(storage.keyValueStorage)

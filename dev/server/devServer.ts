@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import { json as readJson } from 'node:stream/consumers';
 
-import { getFunctionUrl, parseHost, type EmulatorHosts } from '../emulators';
+import { parseHost, type EmulatorHosts } from '../emulators';
 import type { Seed } from '../seed/seedEmulators';
 import { networkRequestSchema, type DevEnvironment } from './devServerSchemas';
 import { ProxyRegistry } from './ProxyRegistry';
-import { ReaderRegistry } from './ReaderRegistry';
+import { listSimulatedReaders, pollAccessList } from './simulatedReaders';
 
 interface DevServerOptions {
   seed: Seed;
@@ -22,15 +22,15 @@ interface JsonResponse {
   body: unknown;
 }
 
-/** Readers have their own connection, and `getAccessList` sends no CORS headers to a browser. */
-async function forwardAccessListRequest(
+async function handleAccessListRequest(
   request: IncomingMessage,
-  query: string,
+  searchParams: URLSearchParams,
 ): Promise<JsonResponse> {
-  const response = await fetch(getFunctionUrl('getAccessList') + query, {
-    headers: { Authorization: request.headers.authorization ?? '' },
-  });
-  return { status: response.status, body: await response.json() };
+  const readerId = request.headers.authorization?.replace('Bearer ', '');
+  const page =
+    readerId && (await pollAccessList(readerId, searchParams.get('cursor') ?? undefined));
+  if (!page) return { status: 401, body: { error: `readerId=${readerId}: no such reader` } };
+  return { status: 200, body: page };
 }
 
 /** Starts the HTTP server from which the dev entry gets its seed data, readers and network proxy. */
@@ -41,26 +41,23 @@ export async function startDevServer({
   allowedOrigins,
 }: DevServerOptions): Promise<void> {
   const seedId = randomUUID();
-  const readerRegistry = new ReaderRegistry();
   const proxyRegistry = new ProxyRegistry(defaultPhoneHosts);
 
   async function getEnvironment(): Promise<DevEnvironment> {
-    const readersByCentre = await Promise.all(
-      Object.values(seed.centres).map((centre) => readerRegistry.listReaders(centre)),
-    );
+    const readers = await listSimulatedReaders(Object.values(seed.centres).map(({ id }) => id));
     const credentials = seed.members.map(({ userId, credential }) => ({ userId, credential }));
-    return { seedId, readers: readersByCentre.flat(), credentials };
+    return { seedId, readers, credentials };
   }
 
   async function routeRequest(request: IncomingMessage): Promise<JsonResponse> {
     if (request.method === 'OPTIONS') return { status: 200, body: null };
-    const { pathname, search } = new URL(request.url ?? '/', `http://${host}`);
+    const { pathname, searchParams } = new URL(request.url ?? '/', `http://${host}`);
     const route = `${request.method} ${pathname}`;
     switch (route) {
       case 'GET /environment':
         return { status: 200, body: await getEnvironment() };
       case 'GET /accessList':
-        return forwardAccessListRequest(request, search);
+        return handleAccessListRequest(request, searchParams);
       case 'PUT /network': {
         const networkRequest = networkRequestSchema.parse(await readJson(request));
         return { status: 200, body: await proxyRegistry.setNetworkMode(networkRequest) };
