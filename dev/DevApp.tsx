@@ -17,15 +17,16 @@ export function DevApp({ pendingPhone, hasPanel }: DevAppProps): ReactElement {
   const phone = use(pendingPhone);
   const language = useStore(phone.settingsStore, (settings) => settings.language);
   const hasRealBluetooth = useStore(phone.settingsStore, (settings) => settings.hasRealBluetooth);
+  const hasRealAudio = useStore(phone.settingsStore, (settings) => settings.hasRealAudio);
   const services = useMemo(
-    () => phone.createServices({ language, hasRealBluetooth }),
-    [phone, language, hasRealBluetooth],
+    () => phone.createServices({ language, hasRealBluetooth, hasRealAudio }),
+    [phone, language, hasRealBluetooth, hasRealAudio],
   );
 
   return (
     <View style={styles.container}>
       {/* `App` reads its services once, so the key restarts it when they change. */}
-      <App key={`${language}/${hasRealBluetooth}`} services={services} />
+      <App key={`${language}/${hasRealBluetooth}/${hasRealAudio}`} services={services} />
       {hasPanel && <DevPanel phone={phone} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SurfaceCard } from '@/components/SurfaceCard';
-import { TextInput, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { controlSize, cornerRadius, palette, spacingScale, textStyles } from '@/theme';
 
 import type { DevPhone } from '../phone/devPhone';
@@ -44,6 +44,7 @@ export function SpeechControls({ phone, onSpeak }: SpeechControlsProps): ReactEl
       />
       <SettingControl phone={phone} name="microphonePermission" />
       <SettingControl phone={phone} name="recognitionFailure" />
+      {Platform.OS !== 'web' && <SettingControl phone={phone} name="hasRealAudio" />}
     </SurfaceCard>
   );
 }

@@ -7,6 +7,11 @@ type SettingControls = {
   [Name in OptionSettingName]: { label: string; options: PanelOption<DevSettings[Name]>[] };
 };
 
+const ADAPTER_OPTIONS: PanelOption<boolean>[] = [
+  { value: false, label: 'Simulated' },
+  { value: true, label: 'Real' },
+];
+
 export const SETTING_CONTROLS: SettingControls = {
   networkMode: {
     label: 'Network',
@@ -26,10 +31,11 @@ export const SETTING_CONTROLS: SettingControls = {
   },
   hasRealBluetooth: {
     label: 'Bluetooth adapter',
-    options: [
-      { value: false, label: 'Simulated' },
-      { value: true, label: 'Real' },
-    ],
+    options: ADAPTER_OPTIONS,
+  },
+  hasRealAudio: {
+    label: 'Audio adapters',
+    options: ADAPTER_OPTIONS,
   },
   bluetoothStatus: {
     label: 'Bluetooth',

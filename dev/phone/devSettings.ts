@@ -15,6 +15,7 @@ export interface DevSettings {
   /** Null follows the device. */
   language: Language | null;
   hasRealBluetooth: boolean;
+  hasRealAudio: boolean;
   bluetoothStatus: BluetoothStatus;
   permissionAnswer: FakeReaderTransport['permissionAnswer'];
   sendFailure: TransportFailure | null;
@@ -29,6 +30,7 @@ const DEFAULT_SETTINGS: DevSettings = {
   networkMode: 'forward',
   language: null,
   hasRealBluetooth: false,
+  hasRealAudio: false,
   bluetoothStatus: 'ready',
   permissionAnswer: 'granted',
   sendFailure: null,
