@@ -1,6 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { CentreSettingsScreen } from '@/app/screens/staff/centre/CentreSettingsScreen';
+import { NewStaffAccountScreen } from '@/app/screens/staff/centre/NewStaffAccountScreen';
+import { ReaderDetailScreen } from '@/app/screens/staff/centre/ReaderDetailScreen';
+import { ReaderEditorScreen } from '@/app/screens/staff/centre/ReaderEditorScreen';
+import { ReadersScreen } from '@/app/screens/staff/centre/ReadersScreen';
+import { StaffAccountsScreen } from '@/app/screens/staff/centre/StaffAccountsScreen';
+import { TodayPresencesScreen } from '@/app/screens/staff/centre/TodayPresencesScreen';
 import { ExerciseEditorScreen } from '@/app/screens/staff/exercises/ExerciseEditorScreen';
 import { ExerciseLibraryScreen } from '@/app/screens/staff/exercises/ExerciseLibraryScreen';
 import { MemberRecordScreen } from '@/app/screens/staff/members/MemberRecordScreen';
@@ -28,6 +35,13 @@ export function StaffStack(): ReactElement {
       <Stack.Screen name="ExerciseEditor" getComponent={() => ExerciseEditorScreen} />
       <Stack.Screen name="ProgrammeMemberPicker" getComponent={() => ProgrammeMemberPickerScreen} />
       <Stack.Screen name="ProgrammeEditor" getComponent={() => ProgrammeEditorScreen} />
+      <Stack.Screen name="TodayPresences" getComponent={() => TodayPresencesScreen} />
+      <Stack.Screen name="CentreSettings" getComponent={() => CentreSettingsScreen} />
+      <Stack.Screen name="Readers" getComponent={() => ReadersScreen} />
+      <Stack.Screen name="ReaderDetail" getComponent={() => ReaderDetailScreen} />
+      <Stack.Screen name="ReaderEditor" getComponent={() => ReaderEditorScreen} />
+      <Stack.Screen name="StaffAccounts" getComponent={() => StaffAccountsScreen} />
+      <Stack.Screen name="NewStaffAccount" getComponent={() => NewStaffAccountScreen} />
     </Stack.Navigator>
   );
 }

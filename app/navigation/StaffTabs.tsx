@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CentreScreen } from '@/app/screens/staff/centre/CentreScreen';
 import { MemberSearchScreen } from '@/app/screens/staff/members/MemberSearchScreen';
 import { ProgrammesScreen } from '@/app/screens/staff/programmes/ProgrammesScreen';
 import { RegistrationsScreen } from '@/app/screens/staff/registrations/RegistrationsScreen';
@@ -21,6 +22,7 @@ export function StaffTabs(): ReactElement {
       <Tabs.Screen name="MemberSearch" getComponent={() => MemberSearchScreen} />
       <Tabs.Screen name="Timetable" getComponent={() => TimetableScreen} />
       <Tabs.Screen name="Programmes" getComponent={() => ProgrammesScreen} />
+      <Tabs.Screen name="Centre" getComponent={() => CentreScreen} />
     </Tabs.Navigator>
   );
 }

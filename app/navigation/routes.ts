@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Reader } from '@varco/domain/access/reader';
 import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Lesson } from '@varco/domain/lessons/lesson';
 import type { DiaryDraft, DraftMode } from '@varco/domain/training/draft';
@@ -56,6 +57,13 @@ export type StaffStackParams = {
   ProgrammeMemberPicker: { template?: ProgrammeContent };
   ProgrammeEditor: ProgrammeEditorParams;
   StaffBooking: { lesson: Lesson };
+  TodayPresences: undefined;
+  CentreSettings: undefined;
+  Readers: undefined;
+  ReaderDetail: { reader: Reader };
+  ReaderEditor: { reader?: Reader };
+  StaffAccounts: undefined;
+  NewStaffAccount: undefined;
 };
 
 type StackParams = AuthStackParams & ApplicantStackParams & MemberStackParams & StaffStackParams;

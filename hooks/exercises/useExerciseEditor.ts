@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import type { Exercise } from '@varco/domain/training/exercise';
 import {
@@ -7,7 +6,7 @@ import {
   type ExerciseContent,
   type ExerciseFormValues,
 } from '@varco/domain/training/exerciseForm';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +15,7 @@ import { generateUuid } from '@/services/random';
 
 import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
 import { useCallable } from '../useCallable';
-import { useDiscardGuard } from '../useDiscardGuard';
+import { useEditorExit } from '../useEditorExit';
 import { useSchemaForm } from '../useSchemaForm';
 
 export type ExerciseForm = UseFormReturn<ExerciseFormValues, unknown, ExerciseContent>;
@@ -29,7 +28,6 @@ interface ExerciseEditorState {
 /** Saves to `editedExercise`, or creates an exercise without one, and then closes the screen. */
 export function useExerciseEditor(editedExercise?: Exercise): ExerciseEditorState {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { mutateAsync: saveExercise, isSuccess: isSaved } = useCallable('saveExercise');
   // Every attempt sends the same id, so a retry after a lost reply creates no duplicate.
   const [id] = useState(() => editedExercise?.id ?? generateUuid());
@@ -38,11 +36,7 @@ export function useExerciseEditor(editedExercise?: Exercise): ExerciseEditorStat
     getExerciseFormValues(editedExercise),
   );
 
-  // Navigation waits for the render that releases the guard.
-  useDiscardGuard(form.formState.isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [navigation, isSaved]);
+  useEditorExit({ isDirty: form.formState.isDirty, isSaved });
 
   async function saveContent(content: ExerciseContent): Promise<void> {
     await saveExercise({ ...content, id, isArchived: editedExercise?.isArchived ?? false });

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { SubmitButton } from '@/app/screens/shared/SubmitButton';
+import { EditorScreen } from '@/app/screens/shared/EditorScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { ScreenTitleBar } from '@/components/ScreenTitleBar';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { useExerciseEditor } from '@/hooks/exercises/useExerciseEditor';
 import { useExercises } from '@/hooks/exercises/useExercises';
 
@@ -17,7 +14,6 @@ import { VideoUrlField } from './VideoUrlField';
 
 export function ExerciseEditorScreen({
   route: { params },
-  navigation,
 }: ScreenProps<'ExerciseEditor'>): ReactElement {
   const { t } = useTranslation();
   const { exercisesById } = useExercises();
@@ -27,11 +23,7 @@ export function ExerciseEditorScreen({
   const submitLabel = t(exercise ? 'exercises.editor.saveChanges' : 'exercises.editor.create');
 
   return (
-    <ScrollScreen
-      header={<ScreenTitleBar title={title} onBack={() => navigation.goBack()} />}
-      footer={<SubmitButton label={submitLabel} submission={submission} />}
-      contentStyle={submission.isSubmitting && styles.locked}
-    >
+    <EditorScreen title={title} submitLabel={submitLabel} submission={submission}>
       {exercise?.isArchived && (
         <NoticeBanner
           tone="warning"
@@ -58,11 +50,6 @@ export function ExerciseEditorScreen({
       />
       <VideoUrlField form={form} editedExercise={exercise} />
       {exercise && <ArchiveButton exercise={exercise} />}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  // A change made while the request is in flight would not be saved.
-  locked: { pointerEvents: 'none', opacity: 0.6 },
-});

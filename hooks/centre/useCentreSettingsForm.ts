@@ -1,0 +1,36 @@
+import {
+  centreFormSchema,
+  getCentreFormValues,
+  type CentreFormValues,
+  type CentreSettings,
+} from '@varco/domain/accounts/centreForm';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/showToast';
+
+import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
+import { useCallable } from '../useCallable';
+import { useEditorExit } from '../useEditorExit';
+import { useSchemaForm } from '../useSchemaForm';
+import { useSession } from '../useSession';
+
+interface CentreSettingsForm {
+  form: UseFormReturn<CentreFormValues, unknown, CentreSettings>;
+  submission: FormSubmission;
+}
+
+export function useCentreSettingsForm(): CentreSettingsForm {
+  const { t } = useTranslation();
+  const { centre } = useSession();
+  const { mutateAsync: updateCentre, isSuccess: isSaved } = useCallable('updateCentre');
+  const form = useSchemaForm(centreFormSchema, getCentreFormValues(centre));
+  useEditorExit({ isDirty: form.formState.isDirty, isSaved });
+
+  async function saveSettings(settings: CentreSettings): Promise<void> {
+    await updateCentre(settings);
+    showToast({ tone: 'success', title: t('centre.settings.saved') });
+  }
+
+  return { form, submission: useFormSubmission(form, saveSettings) };
+}

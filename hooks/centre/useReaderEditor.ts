@@ -1,0 +1,52 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Reader } from '@varco/domain/access/reader';
+import {
+  getReaderFormValues,
+  readerFormSchema,
+  type ReaderFormValues,
+} from '@varco/domain/access/readerForm';
+import { useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/showToast';
+import { generateUuid } from '@/services/random';
+
+import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
+import { useCallable } from '../useCallable';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { useSchemaForm } from '../useSchemaForm';
+import { useSession } from '../useSession';
+
+interface ReaderEditor {
+  form: UseFormReturn<ReaderFormValues, unknown, ReaderFormValues>;
+  submission: FormSubmission;
+}
+
+/** Saves to `editedReader`, or creates a reader without one, and then shows that reader. */
+export function useReaderEditor(editedReader?: Reader): ReaderEditor {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const centreId = useSession().centre.id;
+  const { mutateAsync: saveReader } = useCallable('saveReader');
+  // Every attempt sends the same id, so a retry after a lost reply creates no duplicate.
+  const [id] = useState(() => editedReader?.id ?? generateUuid());
+  const [savedReader, setSavedReader] = useState<Reader | null>(null);
+  const form = useSchemaForm(readerFormSchema, getReaderFormValues(editedReader));
+
+  useDiscardGuard(form.formState.isDirty && savedReader === null);
+  useEffect(() => {
+    // For a new reader the stack has no such screen, and `popTo` replaces the editor with one.
+    if (savedReader)
+      navigation.dispatch(StackActions.popTo('ReaderDetail', { reader: savedReader }));
+  }, [navigation, savedReader]);
+
+  async function saveValues(values: ReaderFormValues): Promise<void> {
+    await saveReader({ ...values, id });
+    const title = t(editedReader ? 'centre.readerEditor.updated' : 'centre.readerEditor.created');
+    showToast({ tone: 'success', title });
+    setSavedReader({ ...values, id, centreId });
+  }
+
+  return { form, submission: useFormSubmission(form, saveValues) };
+}

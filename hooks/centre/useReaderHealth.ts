@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { getReaderHealth, type ReaderHealth } from '@varco/domain/access/readerHealth';
+import { SECOND_MS } from '@varco/domain/common/calendar';
+
+import { callFunction } from '@/api/callFunction';
+
+import { useIsConnected } from '../useIsConnected';
+import { useIsForeground } from '../useIsForeground';
+import { OFFLINE_ERROR } from '../useLiveQuery';
+import { useServices } from '../useServices';
+
+export const READER_TOKENS_QUERY_KEY = ['readerTokens'];
+const REFETCH_INTERVAL_MS = 15 * SECOND_MS;
+
+interface ReaderHealthQuery {
+  /** Returns undefined until the token statuses have loaded. */
+  getHealth: (readerId: string) => ReaderHealth | undefined;
+  isLoading: boolean;
+  error: unknown;
+  retryQuery: () => void;
+}
+
+/** Polls while its screen is visible, because the rules allow no listener on the tokens. */
+export function useReaderHealth(): ReaderHealthQuery {
+  const { firebase } = useServices();
+  const isConnected = useIsConnected();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { data, dataUpdatedAt, isLoading, error, refetch } = useQuery({
+    queryKey: READER_TOKENS_QUERY_KEY,
+    queryFn: () => callFunction(firebase, 'listReaderTokens', {}),
+    enabled: isConnected && isFocused && isForeground,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+
+  return {
+    // Age is measured at the response, so a reader does not turn stale while this phone is offline.
+    getHealth: (readerId) => data && getReaderHealth(readerId, data, dataUpdatedAt),
+    isLoading,
+    error: isConnected ? error : OFFLINE_ERROR,
+    retryQuery: () => void refetch(),
+  };
+}

@@ -1,0 +1,71 @@
+import type { Presence } from '@varco/domain/access/presence';
+import type { Member } from '@varco/domain/accounts/member';
+import { addDays, getInstant } from '@varco/domain/common/calendar';
+import { useState } from 'react';
+
+import { observeCentrePresences } from '@/api/presences';
+
+import { useMembersById } from '../roster/useMembersById';
+import { useLiveQuery } from '../useLiveQuery';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
+import { useToday } from '../useToday';
+
+export interface PresenceRow {
+  presence: Presence;
+  /** Null for a deleted member. */
+  member: Member | null;
+}
+
+export interface TodayPresences {
+  /** Newest first. A presence is listed once its member has loaded. */
+  rows: PresenceRow[];
+  /** True once the server has confirmed that there are no presences. */
+  isEmpty: boolean;
+  isLoading: boolean;
+  error: unknown;
+  loadNextPage: () => void;
+  retryQuery: () => void;
+}
+
+/** One listener covers every loaded page, so a presence that a phone uploads late appears in order. */
+export function useTodayPresences(initialCount: number): TodayPresences {
+  const { firebase } = useServices();
+  const { id: centreId, timezone } = useSession().centre;
+  const today = useToday();
+  const [maxCount, setMaxCount] = useState(initialCount);
+
+  const startAt = getInstant(today, '00:00', timezone);
+  const endAt = getInstant(addDays(today, 1), '00:00', timezone);
+  const filter = { centreId, startAt, endAt, maxCount };
+  const presencesQuery = useLiveQuery(
+    ['centrePresences', filter],
+    observeCentrePresences(firebase, filter),
+  );
+  const { data } = presencesQuery;
+
+  // The day's loaded pages stay on screen while the listener restarts with a higher limit.
+  const [latestResult, setLatestResult] = useState({ startAt, data });
+  if (data && data !== latestResult.data) setLatestResult({ startAt, data });
+  const presences = latestResult.startAt === startAt ? (latestResult.data ?? []) : [];
+
+  const membersQuery = useMembersById([...new Set(presences.map(({ memberId }) => memberId))]);
+  const rows = presences.flatMap((presence) => {
+    const member = membersQuery.data?.get(presence.memberId);
+    return member === undefined ? [] : [{ presence, member }];
+  });
+
+  function loadNextPage(): void {
+    // A restarted listener reads its documents again. Doubling keeps the total linear in the rows.
+    if (data?.length === maxCount) setMaxCount(maxCount * 2);
+  }
+
+  function retryQuery(): void {
+    presencesQuery.retryQuery();
+    membersQuery.retryQuery();
+  }
+
+  const error = presencesQuery.error ?? membersQuery.error;
+  const isLoading = error === null && rows.length !== data?.length;
+  return { rows, isEmpty: data?.length === 0, isLoading, error, loadNextPage, retryQuery };
+}
