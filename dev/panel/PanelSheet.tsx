@@ -8,6 +8,7 @@ import { cornerRadius, palette, spacingScale } from '@/theme';
 
 import type { DevPhone } from '../phone/devPhone';
 import { AccountSwitcher } from './AccountSwitcher';
+import { HeadsetControls } from './HeadsetControls';
 import { PhoneControls } from './PhoneControls';
 import { ReaderControls } from './ReaderControls';
 import { SpeechControls } from './SpeechControls';
@@ -50,6 +51,7 @@ export function PanelSheet({ phone, isVisible, onClose }: PanelSheetProps): Reac
             {tab === 'accounts' && <AccountSwitcher phone={phone} onSwitch={onClose} />}
             {tab === 'phone' && <PhoneControls phone={phone} />}
             {tab === 'readers' && <ReaderControls phone={phone} />}
+            {tab === 'voice' && <HeadsetControls phone={phone} onTrigger={onClose} />}
             {tab === 'voice' && <SpeechControls phone={phone} onSpeak={onClose} />}
           </ScrollView>
         </View>
@@ -71,5 +73,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.background,
   },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  content: { paddingBottom: spacingScale.xxl + spacingScale.lg },
+  content: { gap: spacingScale.md, paddingBottom: spacingScale.xxl + spacingScale.lg },
 });

@@ -1,6 +1,6 @@
 export const headset = {
   sectionTitle: 'Hands-free',
-  voice: { title: 'Voice activation', hint: '“Open the door” or “clock in”' },
+  voice: { title: 'Voice activation' },
   microphoneDenied: {
     message: 'Varco can’t hear you. Allow the microphone to use voice commands.',
     openSettings: 'Settings',
@@ -54,6 +54,7 @@ export const headset = {
     failedHint: 'A call or another app may be using the audio.',
     lockScreenHint: 'Press pause, then say “open the door”',
   },
+  entryUnavailable: 'Varco can’t open the door right now. Check your phone.',
   link: {
     disabled: 'Phone assistant is off',
     disabledHint: 'Choose it in Profile, under Headset trigger.',

@@ -2,7 +2,7 @@ import type { headset as source } from '../en/headset';
 
 export const headset: typeof source = {
   sectionTitle: 'A mani libere',
-  voice: { title: 'Attivazione vocale', hint: '“Apri la porta” o “timbra”' },
+  voice: { title: 'Attivazione vocale' },
   microphoneDenied: {
     message: 'Varco non ti sente. Consenti l’uso del microfono per i comandi vocali.',
     openSettings: 'Impostazioni',
@@ -56,6 +56,7 @@ export const headset: typeof source = {
     failedHint: 'Forse una chiamata o un’altra app sta usando l’audio.',
     lockScreenHint: 'Premi pausa e di’ “apri la porta”',
   },
+  entryUnavailable: 'Varco ora non può aprire la porta. Controlla il telefono.',
   link: {
     disabled: 'L’assistente vocale è disattivato',
     disabledHint: 'Sceglilo nel Profilo, in Avvio dalle cuffie.',

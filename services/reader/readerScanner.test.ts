@@ -80,3 +80,23 @@ it('discards the signals when the scan stops', () => {
   stopScan();
   expect(scanner.getLatestSignals()).toEqual([]);
 });
+
+describe('restartScan', () => {
+  it('keeps the detected readers', () => {
+    publishSignals(-60, -80);
+    scanner.restartScan();
+    expect(getListedNames()).toEqual([DOOR.bleName, TURNSTILE.bleName]);
+  });
+
+  it('ends discovery without a timer', () => {
+    scanner.restartScan();
+    expect(scanner.store.getState().isDiscovering).toBe(false);
+  });
+
+  it('reports readers from the new scan', async () => {
+    scanner.restartScan();
+    await jest.advanceTimersByTimeAsync(0);
+    advertiseReader(DOOR, -60);
+    expect(scanner.getLatestSignals()).toHaveLength(1);
+  });
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useBadge } from '@/hooks/badge/useBadge';
 
 import { DeviceSetupCard } from '../../shared/DeviceSetupCard';
+import { HeadsetButtonStatus } from '../handsFree/HeadsetButtonStatus';
 import { ActivationNotice } from './ActivationNotice';
 import { BadgeCard } from './BadgeCard';
 import { BluetoothNotice } from './BluetoothNotice';
@@ -20,6 +21,7 @@ export function BadgePanel(): ReactElement {
     activeRequest,
     requestEntry,
     voice,
+    headsetButton,
   } = useBadge();
   const isDisabled = availability === 'deviceDisabled';
 
@@ -43,6 +45,7 @@ export function BadgePanel(): ReactElement {
         onListen={() => void voice.startListening('voice')}
       />
       <ListeningSheet voice={voice} />
+      {headsetButton && <HeadsetButtonStatus {...headsetButton} />}
       {!isDisabled && (
         <ReaderList
           detectedReaders={detectedReaders}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,8 @@ import { LoadingPlaceholder } from '@/components/LoadingPlaceholder';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useExercises } from '@/hooks/exercises/useExercises';
+import { useCaptureSuspension } from '@/hooks/headset/useCaptureSuspension';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { cornerRadius } from '@/theme';
 
 import { ExerciseDetail } from './ExerciseDetail';
@@ -20,6 +23,10 @@ export function ExerciseDetailScreen({
   const { t } = useTranslation();
   const { exercisesById, isLoading, error, retryQuery } = useExercises();
   const exercise = exercisesById.get(route.params.exerciseId);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  // expo-video replaces the iOS audio category that the headset button depends on.
+  useCaptureSuspension(isFocused && isForeground);
 
   if (exercise) return <ExerciseDetail exercise={exercise} onBack={() => navigation.goBack()} />;
   return (

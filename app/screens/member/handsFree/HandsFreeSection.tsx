@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useHandsFreeOptions } from '@/hooks/headset/useHandsFreeOptions';
+import { useVoiceLocale } from '@/hooks/voice/useVoiceLocale';
 import { palette, spacingScale } from '@/theme';
 
 import { MicrophoneDeniedBanner } from './MicrophoneDeniedBanner';
@@ -19,6 +20,7 @@ export function HandsFreeSection(): ReactElement {
   const navigation = useNavigation();
   const { isVoiceEnabled, headsetTrigger, isMicrophoneDenied, setVoiceEnabled } =
     useHandsFreeOptions();
+  const { examplePhrases } = useVoiceLocale();
   const isMicrophoneRequired = isVoiceEnabled || headsetTrigger !== 'off';
 
   return (
@@ -27,7 +29,7 @@ export function HandsFreeSection(): ReactElement {
       <ListGroup>
         <ListItem
           title={t('headset.voice.title')}
-          subtitle={t('headset.voice.hint')}
+          subtitle={t('voice.commandHint', examplePhrases)}
           leading={<IconTile icon={isMicrophoneDenied ? 'microphone-off' : 'microphone'} />}
           trailing={
             <Switch
