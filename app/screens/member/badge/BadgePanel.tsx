@@ -46,6 +46,7 @@ export function BadgePanel(): ReactElement {
       />
       <ListeningSheet voice={voice} />
       {headsetButton && <HeadsetButtonStatus {...headsetButton} />}
+      {isDisabled && <DeviceSetupCard />}
       {!isDisabled && (
         <ReaderList
           detectedReaders={detectedReaders}
