@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getEmulatorHosts, PROJECT_ID } from '@/dev/emulators';
 import { createLogin } from '@/dev/fixtures/accountFixture';
 import { getAdminContext } from '@/dev/fixtures/adminContext';
+import { fetchIssuedCodes } from '@/tests/support/fetchIssuedCodes';
 import {
   fillField,
   launchPhone,
@@ -19,12 +19,6 @@ async function requestResetLink(email: string) {
 
 function findConfirmation(email: string) {
   return screen.findByText(`If there’s an account for ${email}`, { exact: false });
-}
-
-async function fetchIssuedCodes(email: string) {
-  const url = `http://${getEmulatorHosts().auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
-  const { oobCodes } = await (await fetch(url)).json();
-  return oobCodes.filter((code: { email: string }) => code.email === email);
 }
 
 describe('Password reset', () => {
