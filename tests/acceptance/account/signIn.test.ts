@@ -6,7 +6,6 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { findRegistrationCode, signIn } from '@/tests/support/steps/accountSteps';
 import {
   fillField,
-  findButton,
   launchPhone,
   NETWORK_ERROR_MESSAGE,
   pressButton,
@@ -70,7 +69,7 @@ describe('Sign in', () => {
     phone.setNetworkMode('forward');
     await pressButton('Sign in');
 
-    expect(await findButton('Sign out')).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Registrations' })).toBeSelected();
   });
 
   it('uses Italian when that is the device language', async () => {

@@ -11,6 +11,7 @@ import {
   pressButton,
   pressDialogButton,
 } from '@/tests/support/steps/commonSteps';
+import { signOutStaff } from '@/tests/support/steps/staffSteps';
 
 let centre: CentreFixture;
 
@@ -33,7 +34,7 @@ describe('Sign out', () => {
   it('returns staff to Sign in', async () => {
     await launchPhone({ account: centre.staff });
 
-    await signOut();
+    await signOutStaff();
 
     expect(await findButton('Sign in')).toBeOnTheScreen();
   });

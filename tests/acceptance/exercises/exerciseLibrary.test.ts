@@ -12,7 +12,7 @@ import {
   pressButton,
   pressDialogButton,
 } from '@/tests/support/steps/commonSteps';
-import { launchStaffApp, pressTab } from '@/tests/support/steps/staffSteps';
+import { launchStaffApp, pressTab, signOutStaff } from '@/tests/support/steps/staffSteps';
 
 const VIDEO_URL = 'https://videos.example/swing.mp4';
 
@@ -116,9 +116,7 @@ describe('the exercise library', () => {
 
     // By label, because the name "Back" also matches the rows of that muscle group.
     await userEvent.press(screen.getByLabelText('Back'));
-    await pressTab('Members');
-    await pressButton('Sign out');
-    await pressDialogButton('Sign out');
+    await signOutStaff();
 
     await waitFor(async () => expect(await keyValueStorage.getItem(storageKey)).toBeNull());
   });

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { CentreFixture } from '@/dev/fixtures/centreFixture';
 
+import { signOut } from './accountSteps';
 import { fillField, launchPhone, pressButton } from './commonSteps';
 
 export async function launchStaffApp(centre: CentreFixture) {
@@ -12,6 +13,11 @@ export async function launchStaffApp(centre: CentreFixture) {
 
 export async function pressTab(name: string) {
   await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function signOutStaff() {
+  await pressTab('Centre');
+  await signOut();
 }
 
 export async function waitForTextRemoval(text: string | RegExp) {
