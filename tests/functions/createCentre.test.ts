@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 
-import { getEmulatorHosts, PROJECT_ID } from '@/dev/emulators';
 import { createLogin } from '@/dev/fixtures/accountFixture';
 import { closeAdminClients, getAdminContext } from '@/dev/fixtures/adminContext';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createCentre } from '@/functions/src/centres/createCentre';
+import { runCreateCentre } from '@/tests/support/runCreateCentre';
 
 import { callAsAccount, expectRefusal, signUpAccount } from './support/callableClient';
 import { queryFields, readClaims } from './support/storedDocuments';
@@ -29,27 +27,8 @@ function listCreatedCentres() {
 }
 
 describe('npm run centre:create', () => {
-  function runScript({ name, timezone, language, staffEmail }) {
-    const hosts = getEmulatorHosts();
-    const env = {
-      ...process.env,
-      FIRESTORE_EMULATOR_HOST: hosts.firestore,
-      FIREBASE_AUTH_EMULATOR_HOST: hosts.auth,
-    };
-    const options = [
-      `--project=${PROJECT_ID}`,
-      `--name=${name}`,
-      `--timezone=${timezone}`,
-      `--language=${language}`,
-      `--staff-email=${staffEmail}`,
-    ];
-    return promisify(execFile)('npm', ['run', '--silent', 'centre:create', '--', ...options], {
-      env,
-    });
-  }
-
   it('creates the centre with the default booking settings', async () => {
-    await runScript(input);
+    await runCreateCentre(input);
 
     expect(await listCreatedCentres()).toEqual([
       { name: input.name, timezone: 'Europe/Rome', bookingCancelHours: 2, bookingOpenDays: 7 },
@@ -57,7 +36,7 @@ describe('npm run centre:create', () => {
   });
 
   it('copies the 20 starter exercises in the chosen language', async () => {
-    const { stdout } = await runScript({ ...input, language: 'it' });
+    const { stdout } = await runCreateCentre({ ...input, language: 'it' });
 
     const exercises = await queryFields('exercises', 'centreId', stdout.match(/centreId=(\w+)/)[1]);
     expect(exercises).toHaveLength(20);
@@ -68,7 +47,7 @@ describe('npm run centre:create', () => {
 
   it('prints a link that sets the password of a working staff account', async () => {
     const login = createLogin({ email: input.staffEmail });
-    const { stdout } = await runScript(input);
+    const { stdout } = await runCreateCentre(input);
     const link = new URL(stdout.match(/^http\S+/m)[0]);
 
     link.searchParams.set('newPassword', login.password);
@@ -79,7 +58,7 @@ describe('npm run centre:create', () => {
   });
 
   it('exits with code 1 and names an invalid option', async () => {
-    await expect(runScript({ ...input, timezone: 'Rome' })).rejects.toMatchObject({
+    await expect(runCreateCentre({ ...input, timezone: 'Rome' })).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('timezone: invalidTimezone'),
     });

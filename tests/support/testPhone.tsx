@@ -11,7 +11,7 @@ import { App } from '@/App';
 import { FakeHeadsetTrigger } from '@/dev/fakes/FakeHeadsetTrigger';
 import { FakeLinkSource } from '@/dev/fakes/FakeLinkSource';
 import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
-import { FakeReader } from '@/dev/fakes/FakeReader';
+import { FakeReader, type FakeReaderOptions } from '@/dev/fakes/FakeReader';
 import { FakeReaderTransport } from '@/dev/fakes/FakeReaderTransport';
 import { FakeSecureStorage } from '@/dev/fakes/FakeSecureStorage';
 import { FakeSpeechRecognizer } from '@/dev/fakes/FakeSpeechRecognizer';
@@ -118,8 +118,8 @@ export class TestPhone {
     await Promise.all(this.readers.map((reader) => reader.refreshAccessList()));
   }
 
-  addReader(fixture: ReaderFixture, rssi: number) {
-    const reader = new FakeReader(fixture);
+  addReader(options: FakeReaderOptions, rssi: number) {
+    const reader = new FakeReader(options);
     this.readers.push(reader);
     this.readerTransport.addReader(reader, rssi);
   }

@@ -1,10 +1,9 @@
-import type { ReaderKind } from '@varco/domain/access/reader';
 import { getSignalLevel, isRssiInRange, MAX_SIGNAL_LEVEL } from '@varco/domain/access/readerSignal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { IconName } from '@/components/Icon';
+import { READER_KIND_ICONS } from '@/app/screens/shared/readerKindIcons';
 import { IconTile } from '@/components/IconTile';
 import { ListItem } from '@/components/ListItem';
 import { StatusChip } from '@/components/StatusChip';
@@ -15,12 +14,6 @@ import { SignalBars } from './SignalBars';
 
 /** In a narrower window the chip leaves too little room for the label, so the subtitle has its text. */
 const MIN_WINDOW_WIDTH_FOR_CHIP = 360;
-
-const KIND_ICONS: Record<ReaderKind, IconName> = {
-  door: 'door',
-  turnstile: 'turnstile',
-  clock: 'clock-check-outline',
-};
 
 interface ReaderListItemProps {
   detectedReader: DetectedReader;
@@ -59,7 +52,9 @@ export function ReaderListItem({
 
   return (
     <ListItem
-      leading={<IconTile icon={KIND_ICONS[reader.kind]} tone={isNearest ? 'accent' : 'neutral'} />}
+      leading={
+        <IconTile icon={READER_KIND_ICONS[reader.kind]} tone={isNearest ? 'accent' : 'neutral'} />
+      }
       title={reader.label}
       subtitle={isNearest && !hasChip ? `${rssiText} · ${nearestText}` : rssiText}
       trailing={
