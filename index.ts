@@ -7,10 +7,13 @@ import { createAuthPersistence, createFirebaseClients } from '@/api/firebaseClie
 import { readFirebaseSettings } from '@/api/firebaseSettings';
 import { App } from '@/App';
 import { getDeviceInfo } from '@/services/deviceInfo';
+import { createExpoFileExporter } from '@/services/export/expoFileExporter';
 import { createExpoHeadsetTrigger } from '@/services/headset/expoHeadsetTrigger';
 import { createExpoSpeechSynthesizer } from '@/services/headset/expoSpeechSynthesizer';
 import { createSystemLinkSource } from '@/services/links/systemLinkSource';
 import { createNetInfoNetworkMonitor } from '@/services/network/netInfoNetworkMonitor';
+import { deleteCachedFile } from '@/services/photo/deleteCachedFile';
+import { createExpoPhotoPicker } from '@/services/photo/expoPhotoPicker';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
 import { createExpoSpeechRecognizer } from '@/services/speech/expoSpeechRecognizer';
 import { createExpoSecureStorage } from '@/services/storage/expoSecureStorage';
@@ -30,6 +33,8 @@ const services: AppServices = {
   speechSynthesizer: createExpoSpeechSynthesizer(),
   headsetTrigger: createExpoHeadsetTrigger(),
   linkSource: createSystemLinkSource(),
+  photoPicker: createExpoPhotoPicker(deleteCachedFile),
+  fileExporter: createExpoFileExporter(),
 };
 
 function ProductionApp(): ReactElement {

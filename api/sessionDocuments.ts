@@ -6,6 +6,7 @@ import { userSchema, type User } from '@varco/domain/accounts/user';
 import { collection, doc, query, where, type Query } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import { getFailureReason } from './BackendError';
 import { fetchDocument, fetchDocuments } from './documents';
 import type { FirebaseClients } from './firebaseClients';
 import { observeDocument, observeDocuments, type Observable } from './observables';
@@ -31,6 +32,16 @@ export function fetchSessionDocument<Name extends CollectionName>(
   documentId: string,
 ): Promise<SessionDocuments[Name] | null> {
   return fetchDocument(doc(firestore, collectionName, documentId), SCHEMAS[collectionName]);
+}
+
+/** Works signed out too: the rules let anyone read a missing user document, and deny an existing one. */
+export async function isUserDeleted(firebase: FirebaseClients, userId: string): Promise<boolean> {
+  try {
+    return (await fetchSessionDocument(firebase, 'users', userId)) === null;
+  } catch (error) {
+    if (getFailureReason(error) === 'permissionDenied') return false;
+    throw error;
+  }
 }
 
 export function observeSessionDocument<Name extends CollectionName>(

@@ -34,7 +34,13 @@ export function MemberPhoto({
       style={[styles.circle, { width: size, height: size, backgroundColor: getToneFill(tone) }]}
     >
       {photoUrl ? (
-        <Image alt="" source={{ uri: photoUrl }} style={StyleSheet.absoluteFill} />
+        // A disk cache would keep the photo after sign-out.
+        <Image
+          alt=""
+          cachePolicy="memory"
+          source={{ uri: photoUrl }}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Text
           allowFontScaling={false}

@@ -2,6 +2,7 @@ import type { Session } from '@varco/domain/accounts/session';
 import { useEffect, useMemo } from 'react';
 
 import { startSessionListeners } from '@/sync/session/sessionListeners';
+import { startTrainingPrefetch } from '@/sync/trainingPrefetch';
 
 import { useAppContext } from './AppContext';
 import { useDeviceCredential } from './useDeviceCredential';
@@ -14,6 +15,7 @@ export function useLiveSession(): Session | null {
   const deviceCode = useDeviceCredential()?.deviceCode;
   const user = session?.user;
   const userId = user?.id;
+  const isActiveMember = session?.role === 'member' && session.member.status === 'active';
 
   useEffect(
     () => user && startSessionListeners(runtime, user, deviceCode),
@@ -23,6 +25,12 @@ export function useLiveSession(): Session | null {
   useEffect(
     () => (userId ? runtime.queryPersistence.startPersistence(userId) : undefined),
     [runtime, userId],
+  );
+
+  // Follows the effect above, whose restoration it awaits.
+  useEffect(
+    () => (user && isActiveMember ? startTrainingPrefetch(runtime, user) : undefined),
+    [runtime, user, isActiveMember],
   );
 
   // A backup restores the session to another phone, but not the credential of its device.

@@ -1,7 +1,9 @@
+import type { FileExporter } from './export/FileExporter';
 import type { HeadsetTrigger } from './headset/HeadsetTrigger';
 import type { SpeechSynthesizer } from './headset/SpeechSynthesizer';
 import type { LinkSource } from './links/LinkSource';
 import type { NetworkMonitor } from './network/NetworkMonitor';
+import type { PhotoPicker } from './photo/PhotoPicker';
 import type { ReaderTransport } from './reader/ReaderTransport';
 import type { SpeechRecognizer } from './speech/SpeechRecognizer';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -25,4 +27,6 @@ export interface DeviceServices {
   speechSynthesizer: SpeechSynthesizer;
   headsetTrigger: HeadsetTrigger;
   linkSource: LinkSource;
+  photoPicker: PhotoPicker;
+  fileExporter: FileExporter;
 }

@@ -39,3 +39,7 @@ export function writeCredential(
     serializeVersioned(CREDENTIAL_FORMAT, credential),
   );
 }
+
+export function removeCredential(storage: SecureStorage, userId: string): Promise<void> {
+  return storage.removeItem(getCredentialKey(userId));
+}

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { createLocalMembers, type LocalMembers } from '@/store/localMembers';
 import { createSessionStore, type SessionStore } from '@/store/sessionStore';
 
 import type { AppServices } from './AppServices';
@@ -10,6 +11,7 @@ import { createQueryPersistence, type QueryPersistence } from './queryPersistenc
 export interface AppRuntime {
   services: AppServices;
   sessionStore: SessionStore;
+  localMembers: LocalMembers;
   queryClient: QueryClient;
   queryPersistence: QueryPersistence;
   memberRuntimesByUserId: Map<string, MemberRuntime>;
@@ -26,6 +28,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   return {
     services,
     sessionStore: createSessionStore(services.keyValueStorage),
+    localMembers: createLocalMembers(services),
     queryClient,
     queryPersistence: createQueryPersistence(services.keyValueStorage, queryClient),
     memberRuntimesByUserId: new Map(),

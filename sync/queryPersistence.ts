@@ -10,6 +10,8 @@ export const PERSISTED_QUERY_OPTIONS = { gcTime: Infinity, meta: { isPersisted: 
 export interface QueryPersistence {
   /** Restores the queries of `userId` in the background and stores each change until it is stopped. */
   startPersistence: (userId: string) => () => void;
+  /** Resolves once the latest `startPersistence` has put the stored queries in the cache. */
+  waitForRestoration: () => Promise<void>;
   /** Also cancels any write that is still queued. */
   removeStoredQueries: (userId: string) => Promise<void>;
 }
@@ -23,6 +25,7 @@ export function createQueryPersistence(
   queryClient: QueryClient,
 ): QueryPersistence {
   const persistersByUserId = new Map<string, Persister>();
+  let restoration = Promise.resolve();
 
   function startPersistence(userId: string): () => void {
     const persister = createQueryPersister(storage, userId);
@@ -40,7 +43,7 @@ export function createQueryPersistence(
       });
     }
 
-    const restoration = restoreQueries().catch((error: unknown) => {
+    restoration = restoreQueries().catch((error: unknown) => {
       console.warn(`userId=${userId}: query cache read failed`, error);
     });
 
@@ -70,5 +73,5 @@ export function createQueryPersistence(
     await persister.removeClient();
   }
 
-  return { startPersistence, removeStoredQueries };
+  return { startPersistence, waitForRestoration: () => restoration, removeStoredQueries };
 }

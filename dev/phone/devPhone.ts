@@ -17,6 +17,7 @@ import type { SimulatedReader } from '../server/devServerSchemas';
 import { fetchEnvironment, setProxyMode } from './devServerClient';
 import { loadSettingsStore, type DevSettings } from './devSettings';
 import { createEmulatorClients } from './emulatorClients';
+import { createFileServices } from './fileServices';
 import type { LaunchOptions } from './launchOptions';
 import { openPhoneStorage } from './phoneStorage';
 import { SimulatedBluetooth } from './SimulatedBluetooth';
@@ -96,6 +97,7 @@ export async function createDevPhone({
     speechRecognizer,
     createServices: ({ language, hasRealBluetooth, hasRealAudio }) => ({
       ...storage,
+      ...createFileServices(),
       ...headsetFakes,
       firebase,
       networkMonitor,

@@ -7,14 +7,18 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 /** Returns a function that asks for confirmation and then signs out. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
-  const { signOut } = useAccountActions();
+  const { signOut, countPendingRecords } = useAccountActions();
   const requestConfirmation = useConfirmDialog();
   const showErrorToast = useErrorToast();
 
   async function signOutIfConfirmed(): Promise<void> {
+    const pendingCount = await countPendingRecords();
     const isConfirmed = await requestConfirmation({
       title: t('account.signOut.title'),
-      message: t('account.signOut.message'),
+      message:
+        pendingCount > 0
+          ? t('account.signOut.pendingMessage', { count: pendingCount })
+          : t('account.signOut.message'),
       confirmLabel: t('common.signOut'),
     });
     if (isConfirmed) await signOut();

@@ -2,6 +2,7 @@ import type { Exercise } from '@varco/domain/training/exercise';
 import { useMemo } from 'react';
 
 import { observeExercises } from '@/api/exercises';
+import { getExercisesKey } from '@/sync/trainingPrefetch';
 
 import { useLiveQuery, type LiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
@@ -15,7 +16,7 @@ export interface ExercisesQuery extends LiveQuery<Exercise[]> {
 export function useExercises(): ExercisesQuery {
   const { firebase } = useServices();
   const { centre } = useSession();
-  const query = useLiveQuery(['exercises', centre.id], observeExercises(firebase, centre.id), {
+  const query = useLiveQuery(getExercisesKey(centre.id), observeExercises(firebase, centre.id), {
     isPersisted: true,
   });
   const exercisesById = useMemo(

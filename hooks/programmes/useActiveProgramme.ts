@@ -1,6 +1,7 @@
 import type { Programme } from '@varco/domain/training/programme';
 
 import { observeActiveProgramme } from '@/api/programmes';
+import { getActiveProgrammeKey } from '@/sync/trainingPrefetch';
 
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
@@ -11,7 +12,7 @@ export function useActiveProgramme(memberId: string): LiveQuery<Programme | null
   const { firebase } = useServices();
   const { centre, user } = useSession();
   return useLiveQuery(
-    ['activeProgramme', centre.id, memberId],
+    getActiveProgrammeKey(centre.id, memberId),
     observeActiveProgramme(firebase, centre.id, memberId),
     { isPersisted: memberId === user.id },
   );

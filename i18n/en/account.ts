@@ -77,5 +77,21 @@ export const account = {
   signOut: {
     title: 'Sign out?',
     message: 'Nothing is lost. You’ll need your password to sign in again.',
+    pendingMessage_one:
+      '{{count}} entry hasn’t synced yet. It stays on this phone and syncs when you next sign in here.',
+    pendingMessage_other:
+      '{{count}} entries haven’t synced yet. They stay on this phone and sync when you next sign in here.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message: {
+      member:
+        'Your phone stops opening the door and your bookings are cancelled. Your profile, programme, diary, measurements and visits are erased for good, so export your data first if you want a copy.\n\nThis doesn’t end your contract with the centre.',
+      applicant:
+        'Your account and your registration are erased for good. You can register again at any time.',
+      unregistered: 'Your account is erased for good. You can register again at any time.',
+    },
+    done: 'Account deleted',
   },
 };

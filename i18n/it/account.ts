@@ -79,5 +79,22 @@ export const account: typeof source = {
   signOut: {
     title: 'Vuoi uscire?',
     message: 'Non perdi nulla. Per accedere di nuovo ti servirà la password.',
+    pendingMessage_one:
+      '{{count}} voce non è ancora sincronizzata. Resta su questo telefono e verrà inviata al tuo prossimo accesso da qui.',
+    pendingMessage_other:
+      '{{count}} voci non sono ancora sincronizzate. Restano su questo telefono e verranno inviate al tuo prossimo accesso da qui.',
+  },
+  deletion: {
+    action: 'Elimina account',
+    title: 'Eliminare l’account?',
+    message: {
+      member:
+        'Il telefono non aprirà più la porta e le prenotazioni saranno annullate. Profilo, scheda, diario, misurazioni e ingressi saranno cancellati per sempre: se vuoi una copia, esporta prima i dati.\n\nL’abbonamento al centro non viene disdetto.',
+      applicant:
+        'L’account e la registrazione saranno cancellati per sempre. Potrai registrarti di nuovo quando vuoi.',
+      unregistered:
+        'L’account sarà cancellato per sempre. Potrai registrarti di nuovo quando vuoi.',
+    },
+    done: 'Account eliminato',
   },
 };

@@ -32,6 +32,8 @@ export interface RecordStore {
   collections: { [Type in RecordType]: RecordCollection<RecordsByType[Type]> };
   /** Resolves once `record` is in storage. Its upload follows in the background. */
   saveRecord<Type extends RecordType>(type: Type, record: RecordsByType[Type]): Promise<void>;
+  /** Counts the records of every type that the server does not have, refused ones included. */
+  countPendingRecords(): Promise<number>;
 }
 
 /** Creates the store of one member's own records. It reads nothing until a collection is loaded. */
@@ -48,5 +50,16 @@ export function createRecordStore(storage: KeyValueStorage, userId: string): Rec
     diaryEntries: createCollection('diaryEntries'),
     measurements: createCollection('measurements'),
   };
-  return { collections, saveRecord: (type, record) => collections[type].saveRecord(record) };
+
+  async function countPendingRecords(): Promise<number> {
+    const allCollections = Object.values(collections);
+    await Promise.all(allCollections.map((collection) => collection.loadPendingEntries()));
+    return allCollections.reduce((sum, { state }) => sum + state.getState().pendingEntries.size, 0);
+  }
+
+  return {
+    collections,
+    saveRecord: (type, record) => collections[type].saveRecord(record),
+    countPendingRecords,
+  };
 }

@@ -1,3 +1,4 @@
+import type { ProfileFormValues } from '@varco/domain/accounts/profileForm';
 import type { MemberSession } from '@varco/domain/accounts/session';
 import type { CallableInput } from '@varco/domain/callables';
 
@@ -7,7 +8,8 @@ import { callFunction } from '@/api/callFunction';
 import { fetchSessionDocument } from '@/api/sessionDocuments';
 import { updateSession } from '@/store/sessionStore';
 
-import type { AppRuntime } from '../appRuntime';
+import { getMemberRuntime, type AppRuntime } from '../appRuntime';
+import { deleteAccount } from './accountDeletion';
 import { ensureDevice, registerNewDevice } from './deviceRegistration';
 import type { SessionController } from './sessionController';
 import { signOut } from './signOut';
@@ -22,7 +24,12 @@ export interface AccountActions {
   refreshSession: () => Promise<void>;
   /** Gives this phone a device that is not disabled. May need a recent sign-in. */
   registerDevice: () => Promise<void>;
+  updateProfile: (changes: Partial<ProfileFormValues>) => Promise<void>;
+  /** Resolves 0 unless a member is signed in. */
+  countPendingRecords: () => Promise<number>;
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, then its data on this phone. May need a recent sign-in. */
+  deleteAccount: () => Promise<void>;
 }
 
 export function createAccountActions(
@@ -82,6 +89,22 @@ export function createAccountActions(
       );
     },
 
+    async updateProfile(changes) {
+      const userId = requireMemberSession().user.id;
+      await callFunction(firebase, 'updateMemberProfile', changes);
+      // The member listener can lag the reply, and the form closes on the reply.
+      updateSession(sessionStore, userId, {
+        member: { ...requireMemberSession().member, ...changes },
+      });
+    },
+
+    async countPendingRecords() {
+      const { session } = sessionStore.getState();
+      if (session?.role !== 'member') return 0;
+      return getMemberRuntime(runtime, session.user.id).recordStore.countPendingRecords();
+    },
+
     signOut: () => signOut(runtime),
+    deleteAccount: () => deleteAccount(runtime, reconcileSession),
   };
 }

@@ -26,6 +26,7 @@ async function fetchMemberSession(runtime: AppRuntime, user: User): Promise<Sess
   const { firebase } = runtime.services;
   const member = await fetchSessionDocument(firebase, 'members', user.id);
   if (!member) throw new BackendError('notFound', `memberId=${user.id}: no such member`);
+  await runtime.localMembers.addMember(user.id);
 
   if (!(await hasUserClaims(firebase, user))) {
     // The registration was interrupted before its claims arrived. A repeat only sets them.

@@ -18,10 +18,10 @@ export async function restoreSession({ services, sessionStore }: AppRuntime): Pr
   sessionStore.setState({ isRestored: true, session, credential });
 }
 
-function clearMemberRuntime(runtime: AppRuntime, userId: string): Promise<void> {
+async function clearMemberData(runtime: AppRuntime, userId: string): Promise<void> {
   const memberRuntime = getMemberRuntime(runtime, userId);
   runtime.memberRuntimesByUserId.delete(userId);
-  return memberRuntime.clearSyncedData();
+  await Promise.all([memberRuntime.clearSyncedData(), runtime.services.fileExporter.removeFiles()]);
 }
 
 /** Removes the session and its cached data. Pending records and the stored credential remain. */
@@ -33,6 +33,6 @@ export async function clearSession(runtime: AppRuntime): Promise<void> {
 
   await Promise.all([
     runtime.queryPersistence.removeStoredQueries(session.user.id),
-    session.role === 'member' && clearMemberRuntime(runtime, session.user.id),
+    session.role === 'member' && clearMemberData(runtime, session.user.id),
   ]);
 }

@@ -2,6 +2,8 @@ import { addAccountListener, getCurrentAccount } from '@/api/auth';
 import { reconnectFirestore } from '@/api/firebaseClients';
 
 import type { AppRuntime } from '../appRuntime';
+import { createRetryingTask } from '../records/retryingTask';
+import { eraseDeletedMembers } from './accountDeletion';
 import { fetchSession } from './fetchSession';
 import { clearSession, restoreSession } from './localSession';
 import { resumeSignOut } from './signOut';
@@ -27,6 +29,12 @@ async function matchSessionToAccount(runtime: AppRuntime): Promise<void> {
     sessionStore.setState({ session, unregisteredAccount: session ? null : account });
 }
 
+/** True when the account is signed in, but the download of its session has not succeeded. */
+function isSessionMissing({ services, sessionStore }: AppRuntime): boolean {
+  const { session, unregisteredAccount } = sessionStore.getState();
+  return getCurrentAccount(services.firebase) !== null && !session && !unregisteredAccount;
+}
+
 /** Starts restoring the stored session at once, since the first screen waits for it. */
 export function createSessionController(runtime: AppRuntime): SessionController {
   const { firebase, networkMonitor } = runtime.services;
@@ -35,17 +43,28 @@ export function createSessionController(runtime: AppRuntime): SessionController 
   // Calls run in sequence: two concurrent fetches on a new phone would register two devices.
   function reconcileSession(): Promise<void> {
     const operation = previousOperation.then(() => matchSessionToAccount(runtime));
-    // A caller that awaits `operation` reports its failure. Otherwise Sign in stays on screen.
+    // The caller reports or retries a failure of `operation`.
     previousOperation = operation.catch(() => undefined);
     return operation;
   }
 
   function startSessionSync(): () => void {
-    const removeAccountListener = addAccountListener(firebase, () => void reconcileSession());
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const erasureTask = createRetryingTask(() => eraseDeletedMembers(runtime), signal);
+    const sessionTask = createRetryingTask(async () => {
+      await reconcileSession();
+      void erasureTask.requestRun();
+    }, signal);
+
+    const removeAccountListener = addAccountListener(firebase, () => void sessionTask.requestRun());
     const removeNetworkListener = networkMonitor.addListener((isConnected) => {
-      if (isConnected) void reconnectFirestore(firebase);
+      if (!isConnected) return;
+      void reconnectFirestore(firebase);
+      if (isSessionMissing(runtime)) void sessionTask.requestRun();
     });
     return () => {
+      abortController.abort();
       removeAccountListener();
       removeNetworkListener();
     };

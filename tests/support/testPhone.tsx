@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { signInAccount } from '@/api/auth';
 import type { FirebaseClients } from '@/api/firebaseClients';
 import { App } from '@/App';
+import { FakeFileExporter } from '@/dev/fakes/FakeFileExporter';
 import { FakeHeadsetTrigger } from '@/dev/fakes/FakeHeadsetTrigger';
 import { FakeLinkSource } from '@/dev/fakes/FakeLinkSource';
 import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
@@ -53,6 +54,8 @@ export class TestPhone {
   readonly speechSynthesizer = new FakeSpeechSynthesizer();
   readonly headsetTrigger = new FakeHeadsetTrigger();
   readonly linkSource = new FakeLinkSource();
+  readonly photoPicker = new FakePhotoPicker();
+  readonly fileExporter = new FakeFileExporter();
 
   private readonly firebaseAppName = randomUUID();
   private readonly networkMonitor = new FakeNetworkMonitor();
@@ -86,6 +89,8 @@ export class TestPhone {
       speechSynthesizer: this.speechSynthesizer,
       headsetTrigger: this.headsetTrigger,
       linkSource: this.linkSource,
+      photoPicker: this.photoPicker,
+      fileExporter: this.fileExporter,
     };
     const view = render(<App services={services} />);
     this.appProcess = { view, firebase, networkProxy };

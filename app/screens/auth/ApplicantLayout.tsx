@@ -11,7 +11,7 @@ import { useSessionRefresh } from '@/hooks/account/useSessionRefresh';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { spacingScale } from '@/theme';
 
-import { SignOutButton } from './SignOutButton';
+import { AccountButtons } from './AccountButtons';
 
 interface ApplicantLayoutProps {
   status: StatusChipProps;
@@ -20,7 +20,7 @@ interface ApplicantLayoutProps {
   children: ReactNode;
 }
 
-/** The heading, refresh and sign-out that the screens of a member without a linked card share. */
+/** The heading, refresh and account buttons of the screens of a member without a linked card. */
 export function ApplicantLayout({
   status,
   title,
@@ -47,7 +47,7 @@ export function ApplicantLayout({
         <RetryBanner message={errorMessage} onRetry={() => void requestRefresh()} />
       )}
       {children}
-      <SignOutButton />
+      <AccountButtons stage="applicant" />
     </ScrollScreen>
   );
 }

@@ -15,8 +15,8 @@ import { useRegistrationForm } from '@/hooks/account/useRegistrationForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { spacingScale } from '@/theme';
 
+import { AccountButtons } from './AccountButtons';
 import { RegistrationFields } from './RegistrationFields';
-import { SignOutButton } from './SignOutButton';
 
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
       <RegistrationFields form={form} hasLoginFields={mode === 'register'} />
       <View style={styles.actions}>
         <SubmitButton label={t(`account.${mode}.submit`)} submission={submission} />
-        {mode === 'resume' && <SignOutButton />}
+        {mode === 'resume' && <AccountButtons stage="unregistered" />}
       </View>
     </ScrollScreen>
   );

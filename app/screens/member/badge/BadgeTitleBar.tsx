@@ -1,17 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeedbackPressable } from '@/components/FeedbackPressable';
 import { MemberPhoto } from '@/components/MemberPhoto';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
-import { useSignOut } from '@/hooks/account/useSignOut';
 import { useMemberSession } from '@/hooks/useMemberSession';
 import { controlSize } from '@/theme';
 
 export function BadgeTitleBar(): ReactElement {
   const { t } = useTranslation();
   const { member, centre } = useMemberSession();
-  const requestSignOut = useSignOut();
+  const navigation = useNavigation();
   const [firstName] = member.name.split(' ');
 
   return (
@@ -19,7 +19,10 @@ export function BadgeTitleBar(): ReactElement {
       overline={centre.name}
       title={t('badge.greeting', { name: firstName })}
       actions={
-        <FeedbackPressable aria-label={t('common.signOut')} onPress={requestSignOut}>
+        <FeedbackPressable
+          aria-label={t('profile.open')}
+          onPress={() => navigation.navigate('Home', { screen: 'ProfileSettings' })}
+        >
           <MemberPhoto
             name={member.name}
             photoUrl={member.photoUrl}

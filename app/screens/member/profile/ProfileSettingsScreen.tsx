@@ -6,12 +6,17 @@ import { HandsFreeSection } from '@/app/screens/member/handsFree/HandsFreeSectio
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 
+import { AccountSection } from './AccountSection';
+import { ProfileCard } from './ProfileCard';
+
 export function ProfileSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<ScreenTitleBar title={t('profile.title')} />}>
+      <ProfileCard />
       <HandsFreeSection />
       <DeviceSection />
+      <AccountSection />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PasswordPromptSheet } from '@/app/screens/shared/PasswordPromptSheet';
+import { BottomSheet } from '@/components/BottomSheet';
+import { ListGroup } from '@/components/ListGroup';
+import { SectionTitle } from '@/components/SectionTitle';
+import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
+import { useSignOut } from '@/hooks/account/useSignOut';
+
+import { ActionItem } from './ActionItem';
+import { ExportOptions } from './ExportOptions';
+
+export function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const [isExportVisible, setIsExportVisible] = useState(false);
+  const requestSignOut = useSignOut();
+  const { requestDeletion, isDeleting, passwordPrompt } = useAccountDeletion('member');
+
+  return (
+    <>
+      <SectionTitle title={t('profile.accountSection')} />
+      <ListGroup>
+        <ActionItem
+          title={t('profile.export.title')}
+          icon="download-outline"
+          onPress={() => setIsExportVisible(true)}
+        />
+        <ActionItem title={t('common.signOut')} icon="logout" onPress={requestSignOut} />
+        <ActionItem
+          title={t('account.deletion.action')}
+          icon="delete-outline"
+          isLoading={isDeleting}
+          onPress={requestDeletion}
+        />
+      </ListGroup>
+      <BottomSheet
+        title={t('profile.export.title')}
+        isVisible={isExportVisible}
+        onClose={() => setIsExportVisible(false)}
+      >
+        <ExportOptions />
+      </BottomSheet>
+      <PasswordPromptSheet {...passwordPrompt} />
+    </>
+  );
+}

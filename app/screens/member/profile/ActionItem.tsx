@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListItem } from '@/components/ListItem';
+import { palette, type Tone } from '@/theme';
+
+interface ActionItemProps {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  tone?: Tone;
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+export function ActionItem({
+  icon,
+  tone = 'neutral',
+  isLoading = false,
+  ...itemProps
+}: ActionItemProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListItem
+      {...itemProps}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        isLoading && (
+          <ActivityIndicator aria-label={t('common.loading')} color={palette.textMuted} />
+        )
+      }
+      hasChevron={!isLoading}
+    />
+  );
+}

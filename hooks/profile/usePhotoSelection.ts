@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/useServices';
+import type { PhotoSource } from '@/services/photo/PhotoPicker';
+
+interface PhotoSelection {
+  selectPhoto: (source: PhotoSource) => void;
+  isSelecting: boolean;
+  isPermissionDenied: boolean;
+  hasFailed: boolean;
+}
+
+export function usePhotoSelection(onSelect: (photoUrl: string) => void): PhotoSelection {
+  const { photoPicker } = useServices();
+  const { mutate, isPending, isError, data } = useMutation({
+    mutationFn: (source: PhotoSource) => photoPicker.pickPhoto(source),
+    onSuccess: (result) => {
+      if (result.status === 'picked') onSelect(result.photoUrl);
+    },
+  });
+
+  return {
+    selectPhoto: mutate,
+    isSelecting: isPending,
+    isPermissionDenied: data?.status === 'permissionDenied',
+    hasFailed: isError,
+  };
+}

@@ -1,0 +1,36 @@
+import { profileFormSchema, type ProfileFormValues } from '@varco/domain/accounts/profileForm';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/showToast';
+import { useFormSubmission, type FormSubmission } from '@/hooks/account/useFormSubmission';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useMemberSession } from '@/hooks/useMemberSession';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+interface ProfileForm {
+  form: UseFormReturn<ProfileFormValues, unknown, ProfileFormValues>;
+  submission: FormSubmission;
+}
+
+export function useProfileForm(onSaved: () => void): ProfileForm {
+  const { t } = useTranslation();
+  const { member } = useMemberSession();
+  const { updateProfile } = useAccountActions();
+  const form = useSchemaForm(profileFormSchema, { name: member.name, photoUrl: member.photoUrl });
+  const { isDirty, dirtyFields } = form.formState;
+
+  const submission = useFormSubmission(form, async ({ name, photoUrl }) => {
+    if (isDirty) {
+      // An unchanged field is omitted, so that it cannot undo an edit made on another phone.
+      await updateProfile({
+        ...(dirtyFields.name && { name }),
+        ...(dirtyFields.photoUrl && { photoUrl }),
+      });
+      showToast({ tone: 'success', title: t('profile.edit.saved') });
+    }
+    onSaved();
+  });
+
+  return { form, submission };
+}
