@@ -12,6 +12,7 @@ import { FakeFileExporter } from '@/dev/fakes/FakeFileExporter';
 import { FakeHeadsetTrigger } from '@/dev/fakes/FakeHeadsetTrigger';
 import { FakeLinkSource } from '@/dev/fakes/FakeLinkSource';
 import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
+import { FakePhotoPicker } from '@/dev/fakes/FakePhotoPicker';
 import { FakeReader, type FakeReaderOptions } from '@/dev/fakes/FakeReader';
 import { FakeReaderTransport } from '@/dev/fakes/FakeReaderTransport';
 import { FakeSecureStorage } from '@/dev/fakes/FakeSecureStorage';
