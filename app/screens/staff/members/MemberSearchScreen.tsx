@@ -8,7 +8,6 @@ import { SearchField } from '@/components/SearchField';
 import { useMemberSearch } from '@/hooks/members/useMemberSearch';
 import { useSession } from '@/hooks/useSession';
 
-import { SignOutButton } from '../SignOutButton';
 import { MemberResultList } from './MemberResultList';
 import { MemberStatusFilter } from './MemberStatusFilter';
 
@@ -24,11 +23,7 @@ export function MemberSearchScreen(): ReactElement {
     <MemberResultList
       header={
         <>
-          <ScreenTitleBar
-            title={t('members.search.title')}
-            overline={centre.name}
-            actions={<SignOutButton />}
-          />
+          <ScreenTitleBar title={t('members.search.title')} overline={centre.name} />
           <SearchField
             placeholder={t('members.search.searchLabel')}
             value={searchText}

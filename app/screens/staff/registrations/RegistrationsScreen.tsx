@@ -12,7 +12,6 @@ import { type RegistrationRow, useRegistrations } from '@/hooks/members/useRegis
 import { useSession } from '@/hooks/useSession';
 import { spacingScale } from '@/theme';
 
-import { SignOutButton } from '../SignOutButton';
 import { CardLinkForm } from './CardLinkForm';
 import { DeviceRequestCard } from './DeviceRequestCard';
 import { RegistrationCard } from './RegistrationCard';
@@ -56,11 +55,7 @@ export function RegistrationsScreen(): ReactElement {
     <ListScreen
       header={
         <>
-          <ScreenTitleBar
-            title={t('members.registrations.title')}
-            overline={overline}
-            actions={<SignOutButton />}
-          />
+          <ScreenTitleBar title={t('members.registrations.title')} overline={overline} />
           <SearchField
             placeholder={t('members.registrations.searchLabel')}
             value={searchText}
