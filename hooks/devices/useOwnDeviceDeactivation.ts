@@ -24,7 +24,11 @@ export function useOwnDeviceDeactivation(device: Device): OwnDeviceDeactivation 
   const disableDevice = useCallable('disableDevice');
   const { runAction, isRunning, passwordPrompt } = useRecentSignInAction(async () => {
     await disableDevice.mutateAsync({ deviceId: device.id });
-    showToast({ tone: 'success', title: t('devices.disabled') });
+    showToast({
+      tone: 'success',
+      title: t('devices.disabled'),
+      message: t(`devices.disable.${target}.nextStep`),
+    });
   });
 
   async function disableIfConfirmed(): Promise<void> {

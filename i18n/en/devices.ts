@@ -9,11 +9,13 @@ export const devices = {
       title: 'Disable this phone?',
       message:
         'The phone you’re holding will no longer open the door. To use it again, you’ll need a new code and a stop at the front desk.',
+      nextStep: 'Get a new code to use it again.',
     },
     other: {
       label: 'Disable {{device}}',
       title: 'Disable {{device}}?',
       message: 'Nobody will be able to open the door with that phone. This can’t be undone.',
+      nextStep: 'If it’s lost, reset your password too.',
     },
     confirm: 'Disable phone',
   },

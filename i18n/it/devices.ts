@@ -11,11 +11,13 @@ export const devices: typeof source = {
       title: 'Disattivare questo telefono?',
       message:
         'Il telefono che hai in mano non aprirà più la porta. Per usarlo di nuovo dovrai richiedere un codice e passare in reception.',
+      nextStep: 'Richiedi un codice per usarlo di nuovo.',
     },
     other: {
       label: 'Disattiva {{device}}',
       title: 'Disattivare {{device}}?',
       message: 'Nessuno potrà aprire la porta con quel telefono. L’operazione è definitiva.',
+      nextStep: 'Se l’hai perso, reimposta anche la password.',
     },
     confirm: 'Disattiva telefono',
   },

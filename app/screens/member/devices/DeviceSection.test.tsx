@@ -80,6 +80,13 @@ describe('DeviceSection', () => {
     },
   );
 
+  it('lets a pending phone disable only the other phone', () => {
+    renderSection('pending', { data: [buildDevice('Pixel 7', 'active')] });
+
+    expect(screen.getByText('Disable Pixel 7')).toBeOnTheScreen();
+    expect(screen.queryByText('Report lost phone')).not.toBeOnTheScreen();
+  });
+
   it('asks before disabling this phone', async () => {
     renderSection('active');
 

@@ -15,7 +15,7 @@ import { OtherDeviceList } from './OtherDeviceList';
 export function DeviceSection(): ReactElement {
   const { t } = useTranslation();
   const { member, device } = useMemberSession();
-  const isEnabled = device !== null && device.state !== 'disabled';
+  const needsCode = device === null || device.state === 'disabled';
 
   return (
     <>
@@ -23,11 +23,12 @@ export function DeviceSection(): ReactElement {
       {device && (
         <ListGroup>
           <DeviceStatusItem device={device} />
-          {isEnabled && <DisableDeviceItem device={device} />}
+          {/* On a pending phone the lost one is the other phone, which has its own action. */}
+          {device.state === 'active' && <DisableDeviceItem device={device} />}
         </ListGroup>
       )}
       {device?.state === 'pending' && <RegistrationCodeCard code={member.registrationCode} />}
-      {!isEnabled && <DeviceSetupCard />}
+      {needsCode && <DeviceSetupCard />}
       <OtherDeviceList />
     </>
   );
