@@ -44,8 +44,9 @@ service cloud.firestore {
     }
 
     // An owner needs no claims: a missing document is how the app finds an unfinished registration.
+    // A missing one needs no sign-in, so a signed-out phone can find that its account was deleted.
     match /users/{userId} {
-      allow get: if isOwner(userId);
+      allow get: if isOwner(userId) || resource == null;
       allow list: if resource.data.role == 'staff' && isCentreStaff(resource.data.centreId);
     }
 

@@ -39,6 +39,9 @@ describe('get', () => {
     ['exercises/exercise', CENTRE_USERS],
     ['programmes/programme', ['owner', 'staff']],
     ['memberLocks/owner', []],
+    ['centreLocks/centre', []],
+    ['accountDeletions/owner', []],
+    ['deletedReaders/reader', []],
     ['credentials/device', []],
     ['cardNumbers/card', []],
     ['readerTokens/reader', []],
@@ -61,6 +64,12 @@ describe('get of a missing document', () => {
       expect(callers).toEqual(SIGNED_IN_CALLERS);
     },
   );
+
+  it('allows a user for every caller', async () => {
+    expect(await listCallersWithAccess((firestore) => firestore.doc('users/missing'))).toEqual(
+      CALLER_NAMES,
+    );
+  });
 
   it('denies a booking for every caller', async () => {
     expect(
@@ -113,6 +122,17 @@ describe('list', () => {
   ])('allows %s by centreId only for %j', async (collectionName, expectedCallers) => {
     const callers = await listCallersWithAccess((firestore) =>
       firestore.collection(collectionName).where('centreId', '==', 'centre'),
+    );
+
+    expect(callers).toEqual(expectedCallers);
+  });
+
+  it.each([
+    ['staff', ['staff']],
+    ['member', []],
+  ])('allows users by centreId and role %s only for %j', async (role, expectedCallers) => {
+    const callers = await listCallersWithAccess((firestore) =>
+      firestore.collection('users').where('centreId', '==', 'centre').where('role', '==', role),
     );
 
     expect(callers).toEqual(expectedCallers);
