@@ -3,9 +3,6 @@ import type { SeededCentres } from './centres';
 
 export type SeededReaders = Record<'entrance' | 'pool' | 'clock' | 'riverside', ReaderFixture>;
 
-/** Every other reader starts out of range. */
-export const DEFAULT_RSSI_BY_READER_ID: Record<string, number> = { entrance: -58, pool: -81 };
-
 export async function seedReaders({ aurora, riverside }: SeededCentres): Promise<SeededReaders> {
   return {
     entrance: await createReaderFixture(aurora, {

@@ -5,6 +5,7 @@ import { seedLessons } from './lessons';
 import { seedMembers } from './members';
 import { seedPresences } from './presences';
 import { seedReaders } from './readers';
+import { seedTodayPresences } from './todayPresences';
 import { seedTraining } from './training';
 import { createVisitSchedule } from './visitSchedule';
 
@@ -23,9 +24,10 @@ export async function seedEmulators(now = Date.now()): Promise<Seed> {
     seedAdditionalMembers(centres, now),
     seedPresences(seededMembers, readers, visits),
   ]);
-  const otherMemberIds = additionalMembers
-    .filter(({ centreId, status }) => centreId === centres.aurora.id && status === 'active')
-    .map((member) => member.id);
+  const otherMembers = additionalMembers.filter(
+    ({ centreId, status }) => centreId === centres.aurora.id && status === 'active',
+  );
+  const otherMemberIds = otherMembers.map((member) => member.id);
   await seedLessons({
     centre: centres.aurora,
     regularMemberId: seededMembers.regularMember.id,
@@ -33,6 +35,7 @@ export async function seedEmulators(now = Date.now()): Promise<Seed> {
     otherMemberIds,
     now,
   });
+  await seedTodayPresences(otherMembers, readers, centres.aurora.timezone, now);
   await seedTraining({
     centre: centres.aurora,
     regularMember: seededMembers.regularMember,
