@@ -18,6 +18,12 @@ const STAFF_CALLABLES = [
   'setMemberStatus',
   'activateDevice',
   'createStaffAccount',
+  'deleteStaffAccount',
+  'updateCardNumber',
+  'updateCentre',
+  'saveReader',
+  'deleteReader',
+  'listReaderTokens',
   'rotateReaderToken',
   'createLessons',
   'updateLesson',
@@ -28,6 +34,8 @@ const STAFF_CALLABLES = [
 ];
 const MEMBER_CALLABLES = [
   'registerMember',
+  'updateMemberProfile',
+  'deleteAccount',
   'registerDevice',
   'uploadPresence',
   'bookLesson',

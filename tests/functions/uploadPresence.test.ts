@@ -98,6 +98,12 @@ it('refuses a reader of another centre', async () => {
   await expectRefusal(uploadPresence(packet, { readerId: otherReader.id }), 'notFound');
 });
 
+it('refuses a reader that never existed', async () => {
+  const packet = createPacketFixture(member.credential);
+
+  await expectRefusal(uploadPresence(packet, { readerId: 'missing' }), 'notFound');
+});
+
 it('refuses a device that was never activated', async () => {
   const pendingDevice = await createDeviceFixture(member);
 
