@@ -2,6 +2,9 @@ import type { StoreApi } from 'zustand';
 
 import { signInAccount } from '@/api/auth';
 import { getDeviceInfo } from '@/services/deviceInfo';
+import { createExpoHeadsetTrigger } from '@/services/headset/expoHeadsetTrigger';
+import { createExpoSpeechSynthesizer } from '@/services/headset/expoSpeechSynthesizer';
+import { createSystemLinkSource } from '@/services/links/systemLinkSource';
 import { createBleReaderTransport } from '@/services/reader/bleReaderTransport';
 import { createExpoSpeechRecognizer } from '@/services/speech/expoSpeechRecognizer';
 import type { AppServices } from '@/sync/AppServices';
@@ -40,6 +43,17 @@ export interface DevPhone {
   updateSettings: (changes: Partial<DevSettings>) => Promise<void>;
   switchAccount: (email: string, password?: string) => Promise<void>;
   refreshAccessLists: () => Promise<void>;
+}
+
+function createHeadsetAdapters(): Pick<
+  AppServices,
+  'speechSynthesizer' | 'headsetTrigger' | 'linkSource'
+> {
+  return {
+    speechSynthesizer: createExpoSpeechSynthesizer(),
+    headsetTrigger: createExpoHeadsetTrigger(),
+    linkSource: createSystemLinkSource(),
+  };
 }
 
 export async function createDevPhone({
