@@ -25,7 +25,6 @@ export function useAccountDeletion(stage: AccountStage): AccountDeletion {
   });
 
   async function deleteIfConfirmed(): Promise<void> {
-    if (isRunning) return;
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.title'),
       message: t(`account.deletion.message.${stage}`),

@@ -1,3 +1,66 @@
 import type { profile as source } from '../en/profile';
 
-export const profile: typeof source = { title: 'Profilo' };
+export const profile: typeof source = {
+  title: 'Profilo',
+  open: 'Apri il tuo profilo',
+  accountSection: 'Account',
+  edit: { title: 'Modifica profilo', saved: 'Profilo aggiornato' },
+  photo: {
+    library: 'Scegli foto',
+    camera: 'Scatta foto',
+    remove: 'Rimuovi foto',
+    permissionDenied: 'Consenti a Varco di usare la fotocamera.',
+    settings: 'Impostazioni',
+    error: 'Impossibile usare questa foto. Provane un’altra.',
+  },
+  export: {
+    title: 'Esporta i miei dati',
+    message: 'Salva o invia un file CSV da aprire con Excel, Numbers o Fogli Google.',
+    offline: 'Nessun file esportato. Connettiti a Internet per includere tutti i tuoi dati.',
+    error: 'Impossibile esportare i dati. Riprova.',
+    diaryEntries: {
+      title: 'Diario',
+      subtitle: 'Tutte le serie e le tue note',
+      fileName: 'diario',
+      empty: 'Non hai ancora allenamenti da esportare.',
+    },
+    measurements: {
+      title: 'Misurazioni',
+      subtitle: 'Peso, muscoli e grasso',
+      fileName: 'misurazioni',
+      empty: 'Non hai ancora misurazioni da esportare.',
+    },
+    presences: {
+      title: 'Ingressi',
+      subtitle: 'Giorno, ora e lettore',
+      fileName: 'ingressi',
+      empty: 'Non hai ancora ingressi da esportare.',
+    },
+    columns: {
+      date: 'Data',
+      workoutNumber: 'Allenamento',
+      dayName: 'Giorno della scheda',
+      exercise: 'Esercizio',
+      setNumber: 'Serie',
+      reps: 'Ripetizioni',
+      loadKg: 'Carico (kg)',
+      note: 'Nota',
+      weightKg: 'Peso (kg)',
+      muscleMassKg: 'Massa muscolare (kg)',
+      fatMassKg: 'Massa grassa (kg)',
+      bodyFatPct: 'Grasso corporeo (%)',
+      time: 'Ora',
+      timezone: 'Fuso orario',
+      reader: 'Lettore',
+      result: 'Esito',
+      method: 'Modalità',
+    },
+    values: {
+      granted: 'Consentito',
+      denied: 'Negato',
+      tap: 'Tocco',
+      voice: 'Voce',
+      headset: 'Auricolari',
+    },
+  },
+};

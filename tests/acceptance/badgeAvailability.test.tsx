@@ -92,9 +92,9 @@ describe('a phone whose credential cannot be read', () => {
 });
 
 describe('the member photo', () => {
-  it('offers to sign out', async () => {
+  it('opens Profile from the photo', async () => {
     await launchBadge();
-    await pressButton('Sign out');
-    expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
+    await pressButton('Open your profile');
+    expect(await screen.findByText('Export my data')).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,7 @@ import {
   findToast,
   pressOpen,
 } from '@/tests/support/badgeScenario';
-import { signIn, signOut } from '@/tests/support/steps/accountSteps';
+import { signIn, signOutMember } from '@/tests/support/steps/accountSteps';
 import { findButton } from '@/tests/support/steps/commonSteps';
 
 const sendRequest = globalThis.fetch;
@@ -120,7 +120,7 @@ it('keeps a pending presence across a restart', async () => {
 
 it('uploads a presence that was pending at sign-out after the next sign-in', async () => {
   await queuePresence('refuse');
-  await signOut();
+  await signOutMember();
   await findButton('Sign in');
   await restartWithNetwork('forward');
 
@@ -136,7 +136,7 @@ it('removes the synced presences at sign-out while the network never answers', a
   await restartWithNetwork('hang');
   await waitForSyncedPresence();
 
-  await signOut();
+  await signOutMember();
   await findButton('Sign in');
 
   const keys = await phone.keyValueStorage.getAllKeys();

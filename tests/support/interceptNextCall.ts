@@ -22,3 +22,8 @@ export function dropNextReply(functionName: string) {
     throw new TypeError('Network request failed');
   });
 }
+
+export function refuseNextCall(functionName: string, reason: string) {
+  const error = { status: 'FAILED_PRECONDITION', details: { reason } };
+  interceptNextCall(functionName, async () => Response.json({ error }, { status: 400 }));
+}

@@ -5,7 +5,7 @@ import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createDeviceFixture } from '@/dev/fixtures/deviceFixture';
 import { createMemberFixture, type MemberFixture } from '@/dev/fixtures/memberFixture';
 import { readDocument } from '@/dev/fixtures/readDocument';
-import { interceptNextCall } from '@/tests/support/interceptNextCall';
+import { refuseNextCall } from '@/tests/support/interceptNextCall';
 import {
   CODE_LABEL_PATTERN,
   findRegistrationCode,
@@ -22,11 +22,6 @@ beforeEach(async () => {
   await findButton('Get a new code');
 });
 
-function refuseNextRegistration(reason: string) {
-  const error = { status: 'FAILED_PRECONDITION', details: { reason } };
-  interceptNextCall('registerDevice', async () => Response.json({ error }, { status: 400 }));
-}
-
 describe('A pending phone that another phone superseded', () => {
   it('hides the registration code', () => {
     expect(screen.queryByLabelText(CODE_LABEL_PATTERN)).not.toBeOnTheScreen();
@@ -41,7 +36,7 @@ describe('A pending phone that another phone superseded', () => {
   });
 
   it('shows the reason when a new code is refused', async () => {
-    refuseNextRegistration('deviceLimitReached');
+    refuseNextCall('registerDevice', 'deviceLimitReached');
 
     await pressButton('Get a new code');
 
@@ -52,7 +47,7 @@ describe('A pending phone that another phone superseded', () => {
 describe('An action refused with recentSignInRequired', () => {
   beforeEach(async () => {
     // The emulator would refuse only 5 minutes after the sign-in.
-    refuseNextRegistration('recentSignInRequired');
+    refuseNextCall('registerDevice', 'recentSignInRequired');
     await pressButton('Get a new code');
   });
 

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { memberStatusSchema } from '@varco/domain/accounts/member';
 
 import { createCentreFixture, type CentreFixture } from '@/dev/fixtures/centreFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createReaderFixture } from '@/dev/fixtures/readerFixture';
-import { findRegistrationCode, signIn, signOut } from '@/tests/support/steps/accountSteps';
+import {
+  findRegistrationCode,
+  signIn,
+  signOut,
+  signOutMember,
+} from '@/tests/support/steps/accountSteps';
 import {
   findButton,
   launchPhone,
@@ -20,16 +24,18 @@ beforeAll(async () => {
 });
 
 describe('Sign out', () => {
-  it.each(memberStatusSchema.options)(
-    'returns a member with status %s to Sign in',
-    async (status) => {
-      await launchPhone({ account: await createMemberFixture(centre, { status }) });
+  it.each([
+    ['pending', signOut],
+    ['rejected', signOut],
+    ['active', signOutMember],
+    ['suspended', signOutMember],
+  ])('returns a member with status %s to Sign in', async (status, runSignOut) => {
+    await launchPhone({ account: await createMemberFixture(centre, { status }) });
 
-      await signOut();
+    await runSignOut();
 
-      expect(await findButton('Sign in')).toBeOnTheScreen();
-    },
-  );
+    expect(await findButton('Sign in')).toBeOnTheScreen();
+  });
 
   it('returns staff to Sign in', async () => {
     await launchPhone({ account: centre.staff });
@@ -53,7 +59,7 @@ describe('Sign out', () => {
     const member = await createMemberFixture(centre);
     const reader = await createReaderFixture(centre);
     await launchPhone({ account: member, readers: [{ reader, rssi: -60 }] });
-    await signOut();
+    await signOutMember();
 
     await signIn(member);
     await pressButton('Open');

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import type { Login } from '@/dev/fixtures/accountFixture';
@@ -31,6 +31,15 @@ export async function signIn({ email, password }: Login) {
 export async function signOut() {
   await pressButton('Sign out');
   await pressDialogButton('Sign out');
+}
+
+export async function openProfile() {
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+}
+
+export async function signOutMember() {
+  await openProfile();
+  await signOut();
 }
 
 /** Enters Niccolò Ferri, born on 4 March 1994. */

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { PasswordPromptSheet } from '@/app/screens/shared/PasswordPromptSheet';
 import { BottomSheet } from '@/components/BottomSheet';
 import { ListGroup } from '@/components/ListGroup';
@@ -8,7 +9,6 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
 import { useSignOut } from '@/hooks/account/useSignOut';
 
-import { ActionItem } from './ActionItem';
 import { ExportOptions } from './ExportOptions';
 
 export function AccountSection(): ReactElement {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/ListGroup';
 import { NoticeBanner } from '@/components/NoticeBanner';
 import { useDataExport } from '@/hooks/profile/useDataExport';
-
-import { ActionItem } from './ActionItem';
 
 const EXPORT_OPTIONS = [
   { type: 'diaryEntries', icon: 'dumbbell', tone: 'accent' },

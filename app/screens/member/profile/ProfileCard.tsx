@@ -12,6 +12,7 @@ import { spacingScale } from '@/theme';
 import { ProfileEditSheet } from './ProfileEditSheet';
 
 const PHOTO_SIZE_PT = 60;
+const MAX_HEADING_LENGTH = 28;
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +36,9 @@ export function ProfileCard(): ReactElement {
           tone="accent"
         />
         <View style={styles.text}>
-          <AppText variant="heading">{member.name}</AppText>
+          <AppText variant={member.name.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'}>
+            {member.name}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {centre.name}
           </AppText>

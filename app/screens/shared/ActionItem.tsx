@@ -5,10 +5,11 @@ import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListItem } from '@/components/ListItem';
-import { palette, type Tone } from '@/theme';
+import { palette, type PaletteColor, type Tone } from '@/theme';
 
 interface ActionItemProps {
   title: string;
+  titleColor?: PaletteColor;
   subtitle?: string;
   icon: IconName;
   tone?: Tone;
@@ -20,6 +21,7 @@ export function ActionItem({
   icon,
   tone = 'neutral',
   isLoading = false,
+  onPress,
   ...itemProps
 }: ActionItemProps): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function ActionItem({
         )
       }
       hasChevron={!isLoading}
+      onPress={isLoading ? undefined : onPress}
     />
   );
 }
