@@ -43,8 +43,8 @@ export function useReaderEditor(editedReader?: Reader): ReaderEditor {
 
   async function saveValues(values: ReaderFormValues): Promise<void> {
     await saveReader({ ...values, id });
-    const title = t(editedReader ? 'centre.readerEditor.updated' : 'centre.readerEditor.created');
-    showToast({ tone: 'success', title });
+    // On a small phone, a toast would cover the button that issues a new reader's token.
+    if (editedReader) showToast({ tone: 'success', title: t('centre.readerEditor.updated') });
     setSavedReader({ ...values, id, centreId });
   }
 

@@ -76,7 +76,6 @@ export const centre = {
     bleNameExample: 'e.g. VARCO-MAIN',
     bleNameHint:
       'Phones find the reader by its Bluetooth name. Enter it exactly as it is set in the reader, capitals included.',
-    created: 'Reader added',
     updated: 'Reader saved',
   },
   readerDeletion: {
@@ -100,7 +99,7 @@ export const centre = {
     hide: 'I’ve saved it',
     leaveTitle: 'Have you saved the token?',
     leaveMessage: 'It can’t be shown again. If you lose it, you’ll need to replace it.',
-    leave: 'Leave',
+    leave: 'Yes, go back',
   },
   staff: {
     title: 'Staff accounts',

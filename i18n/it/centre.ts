@@ -7,12 +7,12 @@ export const centre: typeof source = {
   presences: {
     title: 'Ingressi di oggi',
     live: 'Live',
-    emptyTitle: 'Oggi ancora nessun ingresso',
+    emptyTitle: 'Nessun ingresso oggi',
     emptyMessage: 'Chi entra compare subito qui.',
     methods: { tap: 'Tocco', voice: 'Voce', headset: 'Cuffie' },
   },
   settings: {
-    title: 'Impostazioni del centro',
+    title: 'Impostazioni',
     summary: 'Nome, fuso e prenotazioni',
     name: 'Nome del centro',
     bookingTitle: 'Prenotazione delle lezioni',
@@ -78,7 +78,6 @@ export const centre: typeof source = {
     bleNameExample: 'es. VARCO-MAIN',
     bleNameHint:
       'I telefoni riconoscono il lettore dal nome Bluetooth. Scrivilo esattamente come è impostato nel lettore, maiuscole comprese.',
-    created: 'Lettore aggiunto',
     updated: 'Lettore salvato',
   },
   readerDeletion: {
@@ -102,7 +101,7 @@ export const centre: typeof source = {
     hide: 'L’ho salvato',
     leaveTitle: 'Hai salvato il token?',
     leaveMessage: 'Non potrai più vederlo. Se lo perdi, dovrai sostituirlo.',
-    leave: 'Chiudi',
+    leave: 'Sì, torna indietro',
   },
   staff: {
     title: 'Account dello staff',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Platform, Share, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -52,7 +52,7 @@ export function ReaderConfigurationCard({
             {t(`centre.token.fields.${name}`)}
           </AppText>
           <View style={styles.value}>
-            <AppText testID={`reader-${name}`} selectable isTabular>
+            <AppText testID={`reader-${name}`} selectable style={styles.valueText}>
               {configuration[name]}
             </AppText>
           </View>
@@ -66,6 +66,8 @@ export function ReaderConfigurationCard({
 
 const styles = StyleSheet.create({
   field: { gap: spacingScale.xs },
+  // Manrope draws I and l alike, and a token may have to be typed by hand.
+  valueText: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
   value: {
     padding: spacingScale.md,
     borderRadius: cornerRadius.field,
