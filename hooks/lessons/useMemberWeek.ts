@@ -9,6 +9,7 @@ import {
 } from '@varco/domain/lessons/lessonStatus';
 import { getWeekInterval } from '@varco/domain/lessons/lessonWeek';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { useMemberSession } from '../useMemberSession';
 import { useNow } from '../useNow';
 import { useCurrentBookings } from './useCurrentBookings';
@@ -45,9 +46,11 @@ export function useMemberWeek(weekStart: CalendarDate): MemberWeek {
   const earlierBookings = currentBookings.filter(({ startAt }) => startAt < week.startAt);
   const laterBookings = currentBookings.filter(({ startAt }) => startAt >= week.endAt);
   const laterBooking = laterBookings.find(({ state, endAt }) => state === 'booked' && endAt > now);
-  const failedQueries = [lessonsQuery, weekBookingsQuery, currentBookingsQuery].filter(
-    ({ error }) => error !== null,
-  );
+  const { error, retryQuery } = combineQueryStates([
+    lessonsQuery,
+    weekBookingsQuery,
+    currentBookingsQuery,
+  ]);
 
   function buildEntries(lessons: Lesson[], weekBookings: Booking[]): LessonEntry[] {
     // A lesson around Sunday midnight can overlap a booking of the adjacent week.
@@ -67,7 +70,7 @@ export function useMemberWeek(weekStart: CalendarDate): MemberWeek {
       buildEntries(lessonsQuery.data, weekBookingsQuery.data),
     currentBookings,
     laterBookingDate: laterBooking && getCalendarDate(laterBooking.startAt, centre.timezone),
-    error: failedQueries[0]?.error ?? null,
-    retryQueries: () => failedQueries.forEach((query) => query.retryQuery()),
+    error,
+    retryQueries: retryQuery,
   };
 }
