@@ -54,16 +54,13 @@ describe('get', () => {
 });
 
 describe('get of a missing document', () => {
-  it.each(['users', 'members'])(
-    'allows its own document in %s for every signed-in caller',
-    async (collectionName) => {
-      const callers = await listCallersWithAccess((firestore, userId) =>
-        firestore.collection(collectionName).doc(userId),
-      );
+  it('allows its own member for every signed-in caller', async () => {
+    const callers = await listCallersWithAccess((firestore, userId) =>
+      firestore.collection('members').doc(userId),
+    );
 
-      expect(callers).toEqual(SIGNED_IN_CALLERS);
-    },
-  );
+    expect(callers).toEqual(SIGNED_IN_CALLERS);
+  });
 
   it('allows a user for every caller', async () => {
     expect(await listCallersWithAccess((firestore) => firestore.doc('users/missing'))).toEqual(
