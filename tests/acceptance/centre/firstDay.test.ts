@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
-
 import { findNearestReaderRow, findToast, pressOpen } from '@/tests/support/badgeScenario';
 import { runCreateCentre } from '@/tests/support/runCreateCentre';
 import { fillRegistration, findRegistrationCode, signIn } from '@/tests/support/steps/accountSteps';
