@@ -30,7 +30,7 @@ export const badge = {
     },
     deviceDisabled: {
       title: 'This phone is disabled',
-      message: 'It no longer opens the door. Ask at the front desk.',
+      message: 'It no longer opens the door. Get a new code below.',
     },
   },
   bluetooth: {

@@ -32,7 +32,7 @@ export const badge: typeof source = {
     },
     deviceDisabled: {
       title: 'Questo telefono è disattivato',
-      message: 'Non apre più la porta. Chiedi alla reception.',
+      message: 'Non apre più la porta. Richiedi un codice qui sotto.',
     },
   },
   bluetooth: {
