@@ -34,6 +34,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   recognizeSpeech(request: RecognitionRequest): Promise<RecognitionFailure | null> {
     if (this.failure || request.signal.aborted) return Promise.resolve(this.failure);
     this.activeRequest = request;
+    request.onStart();
     if (this.queuedPhrase !== null) void this.speakPhrase(this.queuedPhrase);
     return new Promise((resolve) => {
       request.signal.addEventListener('abort', () => {

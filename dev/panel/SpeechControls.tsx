@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { SurfaceCard } from '@/components/SurfaceCard';
-import { Platform, StyleSheet, TextInput } from 'react-native';
 import { controlSize, cornerRadius, palette, spacingScale, textStyles } from '@/theme';
 
 import type { DevPhone } from '../phone/devPhone';

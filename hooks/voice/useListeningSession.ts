@@ -18,6 +18,8 @@ export interface ListeningConditions {
 
 export interface ListeningSession {
   isListening: boolean;
+  /** Unlike `isListening`, false while the recognizer starts, and when it fails to. */
+  isMicrophoneOn: boolean;
   inputStore: SpeechInputStore;
   runSession: () => Promise<ListeningResult>;
   cancelListening: () => void;
@@ -30,9 +32,10 @@ export function useListeningSession({
   const { speechRecognizer } = useServices();
   const { locale } = useVoiceLocale();
   const isForeground = useIsForeground();
-  const [isListening, setIsListening] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'starting' | 'listening'>('idle');
   const [inputStore] = useState(() => createStore(() => ({ transcript: '', volume: 0 })));
   const controllerRef = useRef<AbortController>(null);
+  const isListening = status !== 'idle';
   const canListen = isEntryAvailable && (isForeground || isHeadsetActive);
 
   const cancelListening = useCallback(() => controllerRef.current?.abort(), []);
@@ -46,15 +49,22 @@ export function useListeningSession({
   function runSession(): Promise<ListeningResult> {
     controllerRef.current = new AbortController();
     inputStore.setState(inputStore.getInitialState());
-    setIsListening(true);
+    setStatus('starting');
     return listenForCommand(speechRecognizer, {
       locale,
       shouldKeepAudioSession: isHeadsetActive,
       signal: controllerRef.current.signal,
+      onStart: () => setStatus('listening'),
       onTranscript: ({ text }) => inputStore.setState({ transcript: text }),
       onVolumeChange: (volume) => inputStore.setState({ volume }),
-    }).finally(() => setIsListening(false));
+    }).finally(() => setStatus('idle'));
   }
 
-  return { isListening, inputStore, runSession, cancelListening };
+  return {
+    isListening,
+    isMicrophoneOn: status === 'listening',
+    inputStore,
+    runSession,
+    cancelListening,
+  };
 }

@@ -20,6 +20,8 @@ export interface RecognitionRequest {
   shouldKeepAudioSession: boolean;
   /** Stops recognition. No callback is called after the abort. */
   signal: AbortSignal;
+  /** Called when the microphone is on. A request that fails to start never calls it. */
+  onStart: () => void;
   onTranscript: (transcript: Transcript) => void;
   /** Called several times a second with a `volume` from 0 to 1, also during silence. */
   onVolumeChange: (volume: number) => void;

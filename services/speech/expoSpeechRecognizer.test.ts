@@ -39,6 +39,7 @@ function startRecognition(overrides = {}) {
     expectedPhrases: ['apri la porta'],
     shouldKeepAudioSession: false,
     signal: controller.signal,
+    onStart: jest.fn(),
     onTranscript: jest.fn(),
     onVolumeChange: jest.fn(),
     ...overrides,
@@ -79,6 +80,12 @@ describe('a request', () => {
       contextualStrings: ['apri la porta'],
       volumeChangeEventOptions: { enabled: true },
     });
+  });
+
+  it('calls onStart on the start event', () => {
+    const { onStart } = startRecognition();
+    events.emit('start');
+    expect(onStart).toHaveBeenCalledTimes(1);
   });
 
   it('prefixes a transcript with the earlier final results', () => {

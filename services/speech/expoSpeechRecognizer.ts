@@ -39,6 +39,10 @@ function runRecognition(request: RecognitionRequest): Promise<RecognitionFailure
     let finalizedText = '';
     let failure: RecognitionFailure | null = null;
 
+    function handleStart(): void {
+      if (!signal.aborted) request.onStart();
+    }
+
     // A result covers only the speech since the last final result. Without the earlier text,
     // "don't", a pause and "open the door" would read as a command.
     function handleResult({ results, isFinal }: ExpoSpeechRecognitionResultEvent): void {
@@ -72,6 +76,7 @@ function runRecognition(request: RecognitionRequest): Promise<RecognitionFailure
     }
 
     const subscriptions = [
+      speechModule.addListener('start', handleStart),
       speechModule.addListener('result', handleResult),
       speechModule.addListener('volumechange', handleVolumeChange),
       speechModule.addListener('error', handleError),

@@ -25,6 +25,7 @@ function startListening(speechRecognizer) {
     locale: { language: 'de', tag: 'de-DE' },
     shouldKeepAudioSession: false,
     signal: controller.signal,
+    onStart: jest.fn(),
     onTranscript: jest.fn(),
     onVolumeChange: jest.fn(),
   });

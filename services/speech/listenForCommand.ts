@@ -54,6 +54,11 @@ export async function listenForCommand(
     deadlineTimer = setTimeout(stopRecognition, timeoutMs);
   }
 
+  function handleStart(): void {
+    resetDeadline(SILENCE_TIMEOUT_MS);
+    options.onStart();
+  }
+
   function handleTranscript(transcript: Transcript): void {
     const { text, isFinal } = transcript;
     const isMatch = matchCommand(text, language) !== null;
@@ -80,6 +85,7 @@ export async function listenForCommand(
       expectedPhrases: listAcceptedPhrases(language),
       shouldKeepAudioSession: options.shouldKeepAudioSession,
       signal: recognition.signal,
+      onStart: handleStart,
       onTranscript: handleTranscript,
       onVolumeChange: handleVolumeChange,
     })

@@ -19,12 +19,12 @@ interface ListeningSheetProps {
 export function ListeningSheet({ voice }: ListeningSheetProps): ReactElement {
   const { t } = useTranslation();
   const { examplePhrases } = useVoiceLocale();
-  const { isListening, inputStore, cancelListening } = voice;
+  const { isMicrophoneOn, inputStore, cancelListening } = voice;
   const transcript = useStore(inputStore, (input) => input.transcript);
 
   return (
     <BottomSheet
-      isVisible={isListening}
+      isVisible={isMicrophoneOn}
       title={t('voice.sheetTitle')}
       isTitleHidden
       onClose={cancelListening}
