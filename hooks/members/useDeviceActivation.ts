@@ -1,8 +1,8 @@
 import type { Device } from '@varco/domain/access/device';
 import { useTranslation } from 'react-i18next';
 
-import { type CallableAction, useCallableAction } from '../useCallableAction';
 import { getDeviceName } from '../devices/getDeviceName';
+import { type CallableAction, useCallableAction } from '../useCallableAction';
 
 /** Asks for confirmation only when there is an `activeDevice`, which the activation disables. */
 export function useDeviceActivation(

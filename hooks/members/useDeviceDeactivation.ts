@@ -2,8 +2,8 @@ import type { Device } from '@varco/domain/access/device';
 import type { Member } from '@varco/domain/accounts/member';
 import { useTranslation } from 'react-i18next';
 
-import { type CallableAction, useCallableAction } from '../useCallableAction';
 import { getDeviceName } from '../devices/getDeviceName';
+import { type CallableAction, useCallableAction } from '../useCallableAction';
 
 export function useDeviceDeactivation(device: Device, member: Member): CallableAction {
   const { t } = useTranslation();

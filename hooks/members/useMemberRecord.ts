@@ -7,9 +7,9 @@ import type { Programme } from '@varco/domain/training/programme';
 import { observeRecentPresences } from '@/api/presences';
 import { observeSessionDocument } from '@/api/sessionDocuments';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { useMemberDevices } from '../devices/useMemberDevices';
 import { useActiveProgramme } from '../programmes/useActiveProgramme';
-import { combineQueryStates } from '../combineQueryStates';
 import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';

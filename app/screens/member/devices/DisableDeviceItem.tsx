@@ -1,21 +1,27 @@
 import type { Device } from '@varco/domain/access/device';
 import type { ReactElement } from 'react';
 
+import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { PasswordPromptSheet } from '@/app/screens/shared/PasswordPromptSheet';
 import { useOwnDeviceDeactivation } from '@/hooks/devices/useOwnDeviceDeactivation';
-
-import { DeviceActionItem } from './DeviceActionItem';
 
 interface DisableDeviceItemProps {
   device: Device;
 }
 
 export function DisableDeviceItem({ device }: DisableDeviceItemProps): ReactElement {
-  const { label, passwordPrompt, ...action } = useOwnDeviceDeactivation(device);
+  const { label, passwordPrompt, isPending, runAction } = useOwnDeviceDeactivation(device);
 
   return (
     <>
-      <DeviceActionItem title={label} icon="cellphone-remove" tone="danger" action={action} />
+      <ActionItem
+        title={label}
+        icon="cellphone-remove"
+        tone="danger"
+        titleColor="danger"
+        isLoading={isPending}
+        onPress={runAction}
+      />
       <PasswordPromptSheet {...passwordPrompt} />
     </>
   );

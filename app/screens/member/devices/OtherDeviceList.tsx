@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { DeviceStatusItem } from '@/app/screens/shared/DeviceStatusItem';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { ListGroup } from '@/components/ListGroup';
@@ -9,7 +10,6 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { useOtherDevices } from '@/hooks/devices/useOtherDevices';
 import { usePasswordResetOffer } from '@/hooks/devices/usePasswordResetOffer';
 
-import { DeviceActionItem } from './DeviceActionItem';
 import { DisableDeviceItem } from './DisableDeviceItem';
 
 export function OtherDeviceList(): ReactElement {
@@ -35,12 +35,14 @@ export function OtherDeviceList(): ReactElement {
           <SectionTitle title={t('devices.previousTitle')} />
           <ListGroup>
             <DeviceStatusItem device={recentlyDisabledDevice} />
-            <DeviceActionItem
+            <ActionItem
               title={t('devices.passwordReset.label')}
               subtitle={t('devices.passwordReset.hint')}
               icon="lock-reset"
               tone="accent"
-              action={passwordReset}
+              titleColor="accent"
+              isLoading={passwordReset.isPending}
+              onPress={passwordReset.runAction}
             />
           </ListGroup>
         </>
