@@ -112,7 +112,7 @@ export async function createDevPhone({
     createServices: ({ language, hasRealBluetooth, hasRealAudio }) => ({
       ...storage,
       ...createFileServices(),
-      ...headsetFakes,
+      ...(hasRealAudio ? createHeadsetAdapters() : headsetFakes),
       firebase,
       networkMonitor,
       speechRecognizer: hasRealAudio ? createExpoSpeechRecognizer() : speechRecognizer,

@@ -1,8 +1,10 @@
-import { act } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { LISTEN_URL } from '@varco/domain/headset/listenLink';
 
 import { setAppState } from '@/tests/support/appState';
 import { findNearestReaderRow, findToast, launchBadge } from '@/tests/support/badgeScenario';
+import { openProfile } from '@/tests/support/steps/accountSteps';
+import { pressButton } from '@/tests/support/steps/commonSteps';
 import {
   launchWithTrigger,
   speakCommand,
@@ -15,21 +17,24 @@ async function openListenLink(phone: TestPhone) {
 }
 
 it('returns to Badge from another screen and listens', async () => {
-  const { phone } = await launchWithTrigger(/Phone assistant/);
+  const { phone } = await launchBadge();
+  await openProfile();
+  await pressButton(/Headset trigger/);
+  await userEvent.press(await screen.findByRole('radio', { name: /Phone assistant/ }));
   await openListenLink(phone);
   expect(await speakCommand(phone, 'open the door')).toMatch(/^Opened/);
   expect(await findNearestReaderRow()).toBeVisible();
 });
 
 it('listens when the link launches the app', async () => {
-  const { phone } = await launchWithTrigger(/Phone assistant/);
+  const { phone } = await launchWithTrigger('assistant');
   phone.linkSource.initialUrl = LISTEN_URL;
   await phone.restartApp();
   expect(await speakCommand(phone, 'open the door')).toMatch(/^Opened/);
 });
 
 it('stops listening in the background', async () => {
-  const { phone } = await launchWithTrigger(/Phone assistant/);
+  const { phone } = await launchWithTrigger('assistant');
   await openListenLink(phone);
   await waitForListening(phone);
   await setAppState('background');

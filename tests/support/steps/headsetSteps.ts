@@ -1,20 +1,19 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
-import { launchBadge } from '../badgeScenario';
+import { HANDS_FREE_SETTINGS, type HandsFreeSettings } from '@/store/handsFreeSettings';
+import { createPersistedStore } from '@/store/persistedStore';
+
+import { createBadgeScenario, findNearestReaderRow } from '../badgeScenario';
 import type { TestPhone } from '../testPhone';
-import { pressButton } from './commonSteps';
 
-export async function selectTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
-
-/** Launches Badge's scenario, chooses `triggerName` and stays on the Headset trigger screen. */
-export async function launchWithTrigger(triggerName: RegExp) {
-  const scenario = await launchBadge();
-  await selectTab('Profile');
-  await pressButton(/Headset trigger/);
-  await userEvent.press(await screen.findByRole('radio', { name: triggerName }));
-  await screen.findByRole('radio', { name: triggerName, checked: true });
+/** Launches Badge's scenario with `headsetTrigger` already chosen. */
+export async function launchWithTrigger(headsetTrigger: HandsFreeSettings['headsetTrigger']) {
+  const scenario = await createBadgeScenario();
+  const { phone, member } = scenario;
+  const store = createPersistedStore(phone.keyValueStorage, member.userId, HANDS_FREE_SETTINGS);
+  await store.getState().updateValue((settings) => ({ ...settings, headsetTrigger }));
+  await phone.launchApp();
+  await findNearestReaderRow();
   return scenario;
 }
 
