@@ -55,8 +55,8 @@ async function launchWithLocalData() {
   await saveDoneSets();
   await pressButton('Done');
   await pressButton('Start session');
-  await completeSet('Back squat, set 1');
-  await userEvent.press(screen.getByLabelText('Back'));
+  await userEvent.press(await screen.findByLabelText('Back'));
+  await screen.findByText('Resume workout');
 
   await pressTab('Progress');
   await pressButton('Add measurement');
