@@ -16,7 +16,6 @@ import { handleSetBookingState } from './bookings/setBookingState';
 import { handleUpdateCentre } from './centres/updateCentre';
 import {
   authorizeMember,
-  authorizeMemberClaims,
   authorizeSignedIn,
   authorizeStaff,
   authorizeUser,
@@ -81,7 +80,7 @@ export const updateMemberProfile = defineCallable(
 
 export const deleteAccount = defineCallable(
   'deleteAccount',
-  authorizeMemberClaims,
+  authorizeSignedIn,
   handleDeleteAccount,
   { timeoutSeconds: 540 },
 );

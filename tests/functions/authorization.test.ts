@@ -54,7 +54,7 @@ it.each(ALL_CALLABLES)('%s refuses a signed-out caller', async (name) => {
   await expectRefusal(callWithToken(null, name, {}), 'unauthenticated');
 });
 
-it.each(ALL_CALLABLES.filter((name) => name !== 'registerMember'))(
+it.each(ALL_CALLABLES.filter((name) => !['registerMember', 'deleteAccount'].includes(name)))(
   '%s refuses an account that has not registered',
   async (name) => {
     await expectRefusal(callAsAccount(await signUpAccount(), name, {}), 'permissionDenied');

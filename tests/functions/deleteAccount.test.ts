@@ -1,7 +1,7 @@
 import { DAY_MS } from '@varco/domain/common/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { closeAdminClients } from '@/dev/fixtures/adminContext';
+import { closeAdminClients, getAdminContext } from '@/dev/fixtures/adminContext';
 import { createBookingFixture } from '@/dev/fixtures/bookingFixture';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createDeviceFixture } from '@/dev/fixtures/deviceFixture';
@@ -14,6 +14,7 @@ import {
   expectRefusal,
   fetchAgedIdToken,
   fetchIdToken,
+  signUpAccount,
 } from './support/callableClient';
 import { readLesson } from './support/lessonClient';
 import { readFields } from './support/storedDocuments';
@@ -43,6 +44,17 @@ it.each(['pending', 'active', 'rejected', 'suspended'])(
     expect(await readFields(`members/${account.userId}`)).toBeUndefined();
   },
 );
+
+it('deletes an account whose registration is unfinished', async () => {
+  const account = await signUpAccount();
+
+  await deleteAccount(account);
+
+  await expect(getAdminContext().auth.getUser(account.userId)).rejects.toHaveProperty(
+    'code',
+    'auth/user-not-found',
+  );
+});
 
 it('refuses a sign-in that is older than 5 minutes', async () => {
   const idToken = await fetchAgedIdToken(member, 301);

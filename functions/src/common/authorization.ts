@@ -42,15 +42,6 @@ export const authorizeMember = createRoleAuthorizer(['member']);
 export const authorizeStaff = createRoleAuthorizer(['staff']);
 export const authorizeUser = createRoleAuthorizer(['member', 'staff']);
 
-/** Needs no user document, so that `deleteAccount` can be repeated after it has deleted that. */
-export function authorizeMemberClaims(context: ServerContext, token: DecodedIdToken): Caller {
-  const centreId: unknown = token.centreId;
-  if (token.role !== 'member' || typeof centreId !== 'string') {
-    throw new RefusalError('permissionDenied', `userId=${token.uid}: expected member claims`);
-  }
-  return { ...authorizeSignedIn(context, token), role: 'member', centreId };
-}
-
 /** Keeps a lost phone that is still signed in from changing its owner's devices or account. */
 export function assertRecentSignIn({ caller, now }: CallableContext): void {
   const signInAgeMs = now - caller.signedInAt;
