@@ -16,7 +16,7 @@ import { handleSetBookingState } from './bookings/setBookingState';
 import { handleUpdateCentre } from './centres/updateCentre';
 import {
   authorizeMember,
-  authorizeSignedIn,
+  authorizeNonStaff,
   authorizeStaff,
   authorizeUser,
 } from './common/authorization';
@@ -58,7 +58,7 @@ setGlobalOptions({
 
 export const registerMember = defineCallable(
   'registerMember',
-  authorizeSignedIn,
+  authorizeNonStaff,
   handleRegisterMember,
 );
 export const linkMember = defineCallable('linkMember', authorizeStaff, handleLinkMember);
@@ -80,7 +80,7 @@ export const updateMemberProfile = defineCallable(
 
 export const deleteAccount = defineCallable(
   'deleteAccount',
-  authorizeSignedIn,
+  authorizeNonStaff,
   handleDeleteAccount,
   { timeoutSeconds: 540 },
 );

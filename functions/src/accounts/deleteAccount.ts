@@ -2,12 +2,10 @@ import { cancelFutureBookings } from '../bookings/cancelFutureBookings';
 import { assertRecentSignIn } from '../common/authorization';
 import { getCollection } from '../common/collections';
 import type { CallableContext, SignedInCaller } from '../common/context';
-import { RefusalError } from '../common/RefusalError';
 import { runTransaction, type TransactionContext } from '../common/runTransaction';
 import { setDeviceDisabled } from '../devices/deviceWrites';
 import { releaseCardNumber } from '../members/cardNumberReservations';
 import { readMemberWithDevices } from '../members/readMemberWithDevices';
-import { isStaffUserId } from '../staff/staffAccounts';
 import { completeAccountDeletion, startAccountDeletion } from './accountDeletions';
 
 /** Once this commits, readers deny the member, and neither member nor staff can add data. */
@@ -25,10 +23,6 @@ export async function handleDeleteAccount(
   callableContext: CallableContext<SignedInCaller>,
 ): Promise<null> {
   const { firestore, caller } = callableContext;
-  if (isStaffUserId(caller.userId)) {
-    throw new RefusalError('permissionDenied', `userId=${caller.userId}: is a staff account`);
-  }
-
   await runTransaction(callableContext, async (context) => {
     const userReference = getCollection(firestore, 'users').doc(caller.userId);
     // Missing for an unfinished registration and for a repeated call. Neither has a member to protect.

@@ -2,6 +2,7 @@ import type { User } from '@varco/domain/accounts/user';
 import { MINUTE_MS, SECOND_MS } from '@varco/domain/common/calendar';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
+import { isStaffUserId } from '../staff/staffAccounts';
 import { getCollection } from './collections';
 import type { CallableContext, Caller, ServerContext, SignedInCaller } from './context';
 import { RefusalError } from './RefusalError';
@@ -14,8 +15,16 @@ export type Authorizer<CallerType> = (
   token: DecodedIdToken,
 ) => CallerType | Promise<CallerType>;
 
-export function authorizeSignedIn(_context: ServerContext, token: DecodedIdToken): SignedInCaller {
+function getSignedInCaller(token: DecodedIdToken): SignedInCaller {
   return { userId: token.uid, signedInAt: token.auth_time * SECOND_MS };
+}
+
+/** Accepts a member, and an account that has no claims or user document. */
+export function authorizeNonStaff(_context: ServerContext, token: DecodedIdToken): SignedInCaller {
+  if (isStaffUserId(token.uid)) {
+    throw new RefusalError('permissionDenied', `userId=${token.uid}: is a staff account`);
+  }
+  return getSignedInCaller(token);
 }
 
 /** Claims stay valid for an hour after an account is deleted, so the user document must agree. */
@@ -34,7 +43,7 @@ function createRoleAuthorizer(allowedRoles: User['role'][]): Authorizer<Caller> 
         `role=${user.role}: expected ${allowedRoles.join(' or ')}`,
       );
     }
-    return { ...authorizeSignedIn(context, token), role: user.role, centreId: user.centreId };
+    return { ...getSignedInCaller(token), role: user.role, centreId: user.centreId };
   };
 }
 

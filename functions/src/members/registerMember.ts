@@ -9,7 +9,6 @@ import { getCollection, type UserDocument } from '../common/collections';
 import type { CallableContext, SignedInCaller } from '../common/context';
 import { hasErrorCode } from '../common/hasErrorCode';
 import { RefusalError } from '../common/RefusalError';
-import { isStaffUserId } from '../staff/staffAccounts';
 import { generateRegistrationCode } from './registrationCode';
 
 type Context = CallableContext<SignedInCaller>;
@@ -39,9 +38,6 @@ async function validateRegistration(
 
 export async function handleRegisterMember(context: Context, input: Input): Promise<null> {
   const { firestore, auth, caller, now } = context;
-  if (isStaffUserId(caller.userId)) {
-    throw new RefusalError('permissionDenied', `userId=${caller.userId}: is a staff account`);
-  }
   const email = await fetchAccountEmail(context);
   await validateRegistration(context, input);
 
