@@ -27,6 +27,6 @@ export const common = {
   },
   renderError: {
     title: 'Something went wrong',
-    message: 'Varco could not show this screen. Everything you saved is safe.',
+    message: 'Varco couldn’t show this screen. Everything you saved is safe.',
   },
 };

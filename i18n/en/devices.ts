@@ -26,7 +26,7 @@ export const devices = {
     message:
       'We’ll send a link to {{email}}. A new password signs out all your phones, so you’ll sign in again on this one.',
     confirm: 'Send link',
-    sentTitle: 'Check your e-mail',
+    sentTitle: 'Check your inbox',
     sentMessage: 'We’ve sent a link to {{email}}.',
   },
 };

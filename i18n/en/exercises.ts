@@ -36,7 +36,7 @@ export const exercises = {
     history: 'Your history',
     personalBest: 'Your best · {{date}}',
     noHistoryTitle: 'Nothing logged yet',
-    noHistoryMessage: 'Log this exercise in a session to see your sets and your best here.',
+    noHistoryMessage: 'Log this exercise in a workout to see your sets and your best here.',
   },
   library: {
     title: 'Exercise library',
@@ -51,7 +51,7 @@ export const exercises = {
   },
   fields: {
     name: 'Name',
-    nameExample: 'For example, Front squat',
+    nameExample: 'e.g. Front squat',
     muscleGroup: 'Muscle group',
     muscleGroupPlaceholder: 'Choose a group',
     videoUrl: 'Video link',

@@ -21,7 +21,7 @@ export const lessons = {
     cancelWindowClosed: 'Can no longer be cancelled',
     bookingNotOpen: 'Booking opens {{dateTime}}',
     bookingOverlap: 'Clashes with {{title}} at {{time}}',
-    memberNotActive: 'Ask the front desk to reactivate your membership',
+    memberNotActive: 'Ask the front desk to reinstate your membership',
   },
   refusal: {
     lessonFull: 'A place shows here as soon as someone cancels.',

@@ -39,7 +39,7 @@ export const members = {
     reject: {
       label: 'Reject registration',
       title: 'Reject this registration?',
-      message: '{{name}} will see that it wasn’t accepted, and won’t be able to open the door.',
+      message: '{{name}} will see that it wasn’t approved, and won’t be able to open the door.',
       success: 'Registration rejected',
     },
     undoRejection: {
@@ -101,7 +101,7 @@ export const members = {
     state: { pending: 'Pending', active: 'Active', disabled: 'Disabled' },
     stateSince: {
       pending: 'Added {{date}}',
-      active: 'Linked {{date}}',
+      active: 'Activated {{date}}',
       disabled: 'Disabled {{date}}',
     },
     emptyTitle: 'No phone yet',

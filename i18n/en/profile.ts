@@ -15,7 +15,7 @@ export const profile = {
     title: 'Export my data',
     message: 'Save or send a CSV file that opens in Excel, Numbers or Google Sheets.',
     offline: 'Nothing was exported. Connect to the internet so the file has all your data.',
-    error: 'Couldn’t export your data. Please try again.',
+    error: 'Couldn’t export your data. Try again.',
     diaryEntries: {
       title: 'Training diary',
       subtitle: 'Every set, with your notes',

@@ -17,7 +17,7 @@ export const timetable = {
   },
   fields: {
     title: 'Title',
-    titleExample: 'For example, Pilates',
+    titleExample: 'e.g. Pilates',
     instructor: 'Instructor',
     room: 'Room',
     capacity: 'Places',

@@ -1,7 +1,7 @@
 export const visits = {
   recentTitle: 'Recent visits',
   historyTitle: 'Your visits',
-  deletedReader: 'Removed reader',
+  deletedReader: 'Deleted reader',
   status: { denied: 'Denied', pending: 'Not synced yet', refused: 'Not recorded' },
   loadError: 'Couldn’t load all your visits.',
   refreshError: 'Couldn’t update your visits. These are the ones saved on this phone.',

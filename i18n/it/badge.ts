@@ -28,7 +28,8 @@ export const badge: typeof source = {
     },
     memberSuspended: {
       title: 'La tua iscrizione è sospesa',
-      message: 'Rivolgiti alla reception. Il badge torna a funzionare appena viene riattivata.',
+      message:
+        'Rivolgiti alla reception. Il badge torna a funzionare appena l’iscrizione è riattivata.',
     },
     deviceDisabled: {
       title: 'Questo telefono è disattivato',

@@ -54,7 +54,7 @@ export const centre: typeof source = {
       message: 'Al lettore serve un token per scaricare la lista di chi può entrare.',
     },
     neverPolled: {
-      label: 'Non ancora collegato',
+      label: 'Non ancora connesso',
       message:
         'Il lettore non ha ancora scaricato la lista con il suo token. Inserisci token e indirizzo nel lettore.',
     },
@@ -111,7 +111,7 @@ export const centre: typeof source = {
       'Ogni account dello staff può gestire iscritti, lezioni, schede, lettori e gli altri account. Solo un collega può rimuovere il tuo.',
     add: 'Aggiungi collega',
     email: 'E-mail del collega',
-    emailExample: 'nome@example.com',
+    emailExample: 'nome@esempio.it',
     addHint:
       'Riceverà un’e-mail per scegliere la password e avrà i tuoi stessi permessi. Usa un indirizzo che non ha già un account Varco.',
     submit: 'Aggiungi e invia e-mail',

@@ -40,7 +40,7 @@ export const exercises: typeof source = {
     personalBest: 'Il tuo record · {{date}}',
     noHistoryTitle: 'Ancora nessuna serie',
     noHistoryMessage:
-      'Registra questo esercizio in una sessione per vedere qui le tue serie e il tuo record.',
+      'Registra questo esercizio in un allenamento per vedere qui le tue serie e il tuo record.',
   },
   library: {
     title: 'Libreria esercizi',
@@ -55,7 +55,7 @@ export const exercises: typeof source = {
   },
   fields: {
     name: 'Nome',
-    nameExample: 'Ad esempio, Squat frontale',
+    nameExample: 'es. Squat frontale',
     muscleGroup: 'Gruppo muscolare',
     muscleGroupPlaceholder: 'Scegli un gruppo',
     videoUrl: 'Link al video',
@@ -74,7 +74,7 @@ export const exercises: typeof source = {
     editTitle: 'Modifica esercizio',
     previewTitle: 'Anteprima',
     create: 'Aggiungi alla libreria',
-    saveChanges: 'Salva le modifiche',
+    saveChanges: 'Salva modifiche',
     created: 'Esercizio aggiunto',
     updated: 'Esercizio salvato',
   },

@@ -2,7 +2,7 @@ import type { headset as source } from '../en/headset';
 
 export const headset: typeof source = {
   sectionTitle: 'A mani libere',
-  voice: { title: 'Attivazione vocale' },
+  voice: { title: 'Comandi vocali' },
   microphoneDenied: {
     message: 'Varco non ti sente. Consenti l’uso del microfono per i comandi vocali.',
     openSettings: 'Impostazioni',

@@ -41,7 +41,7 @@ export const members: typeof source = {
     reject: {
       label: 'Rifiuta la richiesta',
       title: 'Rifiutare la richiesta?',
-      message: '{{name}} vedrà che la richiesta non è stata accettata e non potrà entrare.',
+      message: '{{name}} vedrà che la richiesta non è stata approvata e non potrà entrare.',
       success: 'Richiesta rifiutata',
     },
     undoRejection: {
@@ -102,7 +102,7 @@ export const members: typeof source = {
     state: { pending: 'In attesa', active: 'Attivo', disabled: 'Disattivato' },
     stateSince: {
       pending: 'Aggiunto: {{date}}',
-      active: 'Collegato: {{date}}',
+      active: 'Attivato: {{date}}',
       disabled: 'Disattivato: {{date}}',
     },
     emptyTitle: 'Ancora nessun telefono',

@@ -60,7 +60,7 @@ export const profile: typeof source = {
       denied: 'Negato',
       tap: 'Tocco',
       voice: 'Voce',
-      headset: 'Auricolari',
+      headset: 'Cuffie',
     },
   },
 };

@@ -89,6 +89,6 @@ export const programmes: typeof source = {
     sets: { label: 'Serie', name: 'Serie' },
     reps: { label: 'Ripetizioni', name: 'Ripetizioni' },
     loadKg: { label: 'kg', name: 'Carico in kg' },
-    restSec: { label: 'Pausa (s)', name: 'Pausa in secondi' },
+    restSec: { label: 'Rec. (s)', name: 'Recupero in secondi' },
   },
 };

@@ -3,7 +3,7 @@ import type { visits as source } from '../en/visits';
 export const visits: typeof source = {
   recentTitle: 'Ultimi ingressi',
   historyTitle: 'I tuoi ingressi',
-  deletedReader: 'Lettore rimosso',
+  deletedReader: 'Lettore eliminato',
   status: { denied: 'Negato', pending: 'Da inviare', refused: 'Non registrato' },
   loadError: 'Impossibile caricare tutti gli ingressi.',
   refreshError: 'Impossibile aggiornare gli ingressi. Vedi quelli salvati sul telefono.',

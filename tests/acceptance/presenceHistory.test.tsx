@@ -77,7 +77,7 @@ describe('recent visits', () => {
   });
 
   it('keeps a presence whose reader was deleted', () => {
-    expect(screen.getByText('Removed reader')).toBeOnTheScreen();
+    expect(screen.getByText('Deleted reader')).toBeOnTheScreen();
   });
 
   it('does not show a failed first download as an empty list', async () => {

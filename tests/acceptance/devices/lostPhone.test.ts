@@ -90,7 +90,7 @@ describe('Signing in on a new phone', () => {
     await pressButton(/^Reset password/);
     await pressDialogButton('Send link');
 
-    await screen.findByText('Check your e-mail');
+    await screen.findByText('Check your inbox');
     expect(await fetchIssuedCodes(member.email)).toMatchObject([{ requestType: 'PASSWORD_RESET' }]);
   });
 });

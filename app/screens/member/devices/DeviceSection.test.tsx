@@ -132,7 +132,7 @@ describe('DeviceSection', () => {
     await pressText('Reset password');
     await pressText('Send link');
 
-    await screen.findByText('Check your e-mail');
+    await screen.findByText('Check your inbox');
     expect(sendPasswordReset).toHaveBeenCalledWith({}, 'ada@example.com');
   });
 });

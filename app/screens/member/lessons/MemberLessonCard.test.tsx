@@ -50,7 +50,7 @@ it.each([
   ['cancelWindowClosed', 'Can no longer be cancelled'],
   ['bookingNotOpen', 'Booking opens Tue 5 Jan 18:30'],
   ['bookingOverlap', 'Clashes with Yoga at 18:30'],
-  ['memberNotActive', 'Ask the front desk to reactivate your membership'],
+  ['memberNotActive', 'Ask the front desk to reinstate your membership'],
   ['lessonStarted', 'Started'],
   ['lessonStarted', 'You have a booking'],
   ['lessonEnded', 'Finished'],

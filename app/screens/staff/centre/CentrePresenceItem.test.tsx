@@ -22,7 +22,7 @@ describe('CentrePresenceItem', () => {
   it('keeps the entry of a deleted reader', () => {
     renderItem({ name: 'Ada Rossi' });
 
-    expect(screen.getByText('Removed reader · Headset')).toBeOnTheScreen();
+    expect(screen.getByText('Deleted reader · Headset')).toBeOnTheScreen();
   });
 
   it('cannot be pressed when the member is deleted', () => {
