@@ -4,7 +4,7 @@ import type { DeviceServices } from '@/services/DeviceServices';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { removeCredential } from './credentialStorage';
-import { createSerialQueue } from './records/serialQueue';
+import { createSerialQueue } from './serialQueue';
 import { getUserKey, parseVersioned, serializeVersioned } from './versionedStorage';
 
 const MEMBER_IDS_KEY = 'varco.localMemberIds';

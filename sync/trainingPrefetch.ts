@@ -6,7 +6,7 @@ import { fetchActiveProgramme } from '@/api/programmes';
 
 import type { AppRuntime } from './appRuntime';
 import { PERSISTED_QUERY_OPTIONS } from './queryPersistence';
-import { createRetryingTask } from './records/retryingTask';
+import { createRetryingTask } from './retryingTask';
 
 export function getExercisesKey(centreId: string): QueryKey {
   return ['exercises', centreId];

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
 import { useConfirmDialog } from '@/components/useConfirmDialog';
-import { useAccountActions } from '@/hooks/useAccountActions';
 
+import { useAccountActions } from '../useAccountActions';
 import { useRecentSignInAction, type PasswordPrompt } from './useRecentSignInAction';
 
 /** How far the account's registration got, which decides what a deletion removes. */

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { sendPasswordReset } from '@/api/auth';
-import { useServices } from '@/hooks/useServices';
+
+import { useServices } from '../useServices';
 
 interface PasswordReset {
   /** The address of the last accepted request, whether or not it has an account. */

@@ -3,8 +3,9 @@ import { useState } from 'react';
 
 import { reauthenticateAccount } from '@/api/auth';
 import { getFailureReason } from '@/api/BackendError';
-import { useErrorToast } from '@/hooks/useErrorToast';
-import { useServices } from '@/hooks/useServices';
+
+import { useErrorToast } from '../useErrorToast';
+import { useServices } from '../useServices';
 
 export interface PasswordPrompt {
   isVisible: boolean;

@@ -7,12 +7,11 @@ import { getCalendarDate, MINUTE_MS } from '@varco/domain/common/calendar';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useNow } from '@/hooks/useNow';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnregisteredAccount } from '@/hooks/useUnregisteredAccount';
-
-import { useFormSubmission, type FormSubmission } from './useFormSubmission';
+import { useAccountActions } from '../useAccountActions';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useNow } from '../useNow';
+import { useSchemaForm } from '../useSchemaForm';
+import { useUnregisteredAccount } from '../useUnregisteredAccount';
 
 const DEFAULT_VALUES: RegistrationFormValues = {
   name: '',

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsConnected } from '@/hooks/useIsConnected';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useAccountActions } from '../useAccountActions';
+import { useErrorMessage } from '../useErrorMessage';
+import { useIsConnected } from '../useIsConnected';
+import { useIsForeground } from '../useIsForeground';
 
 interface SessionRefresh {
   /** Never rejects: a failure sets `errorMessage`. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmDialog } from '@/components/useConfirmDialog';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useErrorToast } from '@/hooks/useErrorToast';
+
+import { useAccountActions } from '../useAccountActions';
+import { useErrorToast } from '../useErrorToast';
 
 /** Returns a function that asks for confirmation and then signs out. */
 export function useSignOut(): () => void {

@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
 
-import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useSession } from '../useSession';
 

@@ -12,9 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/showToast';
 import { generateUuid } from '@/services/random';
 
-import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
 import { useCallable } from '../useCallable';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useSession } from '../useSession';
 

@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { observeCentrePresences } from '@/api/presences';
 
-import { useMembersById } from '../roster/useMembersById';
+import { useMembersById } from '../members/useMembersById';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';

@@ -13,9 +13,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/showToast';
 import { generateUuid } from '@/services/random';
 
-import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 
 export type ExerciseForm = UseFormReturn<ExerciseFormValues, unknown, ExerciseContent>;

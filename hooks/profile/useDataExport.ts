@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureReason } from '@/api/BackendError';
 import type { NoticeBannerProps } from '@/components/NoticeBanner';
-import { useServices } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
 import type { CsvFile } from '@/services/export/FileExporter';
 import { serializeCsv } from '@/services/export/serializeCsv';
 import type { RecordType } from '@/store/records/recordStore';
 
+import { useServices } from '../useServices';
+import { useToday } from '../useToday';
 import { useExportRowLoaders } from './useExportRowLoaders';
 
 interface DataExport {

@@ -7,11 +7,12 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { fetchExercises } from '@/api/exercises';
-import { useMemberRuntime } from '@/hooks/useMemberRuntime';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
 import type { RecordType } from '@/store/records/recordStore';
 import { loadFullHistory } from '@/sync/records/loadFullHistory';
+
+import { useMemberRuntime } from '../useMemberRuntime';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
 
 /** Returns, for each record type, the function that loads all its rows in the user's language. */
 export function useExportRowLoaders(): Record<RecordType, () => Promise<ExportCell[][]>> {

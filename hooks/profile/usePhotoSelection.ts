@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useServices } from '@/hooks/useServices';
 import type { PhotoSource } from '@/services/photo/PhotoPicker';
+
+import { useServices } from '../useServices';
 
 interface PhotoSelection {
   selectPhoto: (source: PhotoSource) => void;

@@ -3,10 +3,11 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
-import { useFormSubmission, type FormSubmission } from '@/hooks/account/useFormSubmission';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useMemberSession } from '@/hooks/useMemberSession';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+
+import { useAccountActions } from '../useAccountActions';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useMemberSession } from '../useMemberSession';
+import { useSchemaForm } from '../useSchemaForm';
 
 interface ProfileForm {
   form: UseFormReturn<ProfileFormValues, unknown, ProfileFormValues>;

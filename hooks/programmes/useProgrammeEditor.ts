@@ -6,7 +6,7 @@ import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { type FormSubmission, useFormSubmission } from '../account/useFormSubmission';
+import { type FormSubmission, useFormSubmission } from '../useFormSubmission';
 import { useToday } from '../useToday';
 import { findErrorLocation } from './findErrorLocation';
 import { useActiveProgramme } from './useActiveProgramme';

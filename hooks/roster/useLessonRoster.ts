@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { observeLesson } from '@/api/lessons';
 
+import { useMembersById } from '../members/useMembersById';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
-import { useMembersById } from './useMembersById';
 import { useRosterBookings } from './useRosterBookings';
 
 export interface LessonRoster {

@@ -16,8 +16,8 @@ import { getFailureReason } from '@/api/BackendError';
 import { updateLesson } from '@/api/timetable';
 import { showToast } from '@/components/showToast';
 
-import { useFormSubmission, type FormSubmission } from '../account/useFormSubmission';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';

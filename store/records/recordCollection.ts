@@ -4,6 +4,7 @@ import type { RecordPage } from '@varco/domain/common/syncCursor';
 import type { RefusalReason } from '@varco/domain/refusalReason';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createSerialQueue } from '../serialQueue';
 import {
   createEntrySelector,
   mergeRecords,
@@ -15,7 +16,6 @@ import {
   type SyncableRecord,
 } from './collectionState';
 import { createCollectionStorage, type CollectionSettings } from './collectionStorage';
-import { createSerialQueue } from './serialQueue';
 
 /** One user's records of one type. Every change reaches storage before it reaches `state`. */
 export interface RecordCollection<Data> {

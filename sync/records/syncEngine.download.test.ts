@@ -8,7 +8,7 @@ import {
   startNoteSync,
 } from '@/tests/support/records/noteFixtures';
 
-import { INITIAL_RETRY_DELAY_MS } from './retryingTask';
+import { INITIAL_RETRY_DELAY_MS } from '../retryingTask';
 import { STALE_TIME_MS } from './syncEngine';
 
 const SERVER_NOTES = ['a', 'b', 'c', 'd', 'e'].map((id) => createNote(id));

@@ -7,7 +7,7 @@ import {
   STORAGE_DELAY_MS,
 } from '@/tests/support/records/SimulatedPhone';
 
-import { MAX_RETRY_DELAY_MS } from './retryingTask';
+import { MAX_RETRY_DELAY_MS } from '../retryingTask';
 
 const PARAMETERS = { seed: 1, numRuns: 200, includeErrorInReport: true };
 const START_TIME = Date.parse('2026-03-10T10:00:00Z');

@@ -6,8 +6,8 @@ import { BackendError } from '@/api/BackendError';
 import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
 import type { RecordCollection } from '@/store/records/recordCollection';
 
+import { createRetryingTask, type RetryingTask } from '../retryingTask';
 import type { RecordRemote } from './RecordRemote';
-import { createRetryingTask, type RetryingTask } from './retryingTask';
 import { downloadChanges, flushUploadQueue } from './transfers';
 
 export const STALE_TIME_MS = MINUTE_MS;

@@ -9,7 +9,7 @@ import {
   startNoteSync,
 } from '@/tests/support/records/noteFixtures';
 
-import { INITIAL_RETRY_DELAY_MS } from './retryingTask';
+import { INITIAL_RETRY_DELAY_MS } from '../retryingTask';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -5,7 +5,7 @@ import { MemoryKeyValueStorage } from '@/dev/fakes/MemoryKeyValueStorage';
 import { getUserKey } from '@/store/versionedStorage';
 
 import { createAppRuntime } from '../appRuntime';
-import { INITIAL_RETRY_DELAY_MS } from '../records/retryingTask';
+import { INITIAL_RETRY_DELAY_MS } from '../retryingTask';
 import { fetchSession } from './fetchSession';
 import { createSessionController } from './sessionController';
 

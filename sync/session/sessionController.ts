@@ -2,7 +2,7 @@ import { addAccountListener, getCurrentAccount } from '@/api/auth';
 import { reconnectFirestore } from '@/api/firebaseClients';
 
 import type { AppRuntime } from '../appRuntime';
-import { createRetryingTask } from '../records/retryingTask';
+import { createRetryingTask } from '../retryingTask';
 import { eraseDeletedMembers } from './accountDeletion';
 import { fetchSession } from './fetchSession';
 import { clearSession, restoreSession } from './localSession';

@@ -6,10 +6,9 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react'
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
+import { FieldGroup } from '@/components/FieldGroup';
 import { TextField } from '@/components/TextField';
 import { spacingScale } from '@/theme';
-
-import { FieldGroup } from './FieldGroup';
 
 const PARTS = [
   { name: 'day', maxLength: 2 },

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/components/FieldFrame';
+import { FieldGroup } from '@/components/FieldGroup';
 import { LoadingPlaceholder } from '@/components/LoadingPlaceholder';
 import { RetryBanner } from '@/components/RetryBanner';
 import { SelectField } from '@/components/SelectField';
 import { useCentres } from '@/hooks/account/useCentres';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-
-import { FieldGroup } from './FieldGroup';
 
 interface CentreFieldProps {
   value: string;

@@ -8,8 +8,8 @@ import { SubmitButton } from '@/app/screens/shared/SubmitButton';
 import { AppText } from '@/components/AppText';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { useFormSubmission } from '@/hooks/account/useFormSubmission';
 import { usePasswordReset } from '@/hooks/account/usePasswordReset';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacingScale } from '@/theme';
 

@@ -13,8 +13,8 @@ import { FormTextField } from '@/components/FormTextField';
 import { RadialGlow } from '@/components/RadialGlow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextLink } from '@/components/TextLink';
-import { useFormSubmission } from '@/hooks/account/useFormSubmission';
 import { useAccountActions } from '@/hooks/useAccountActions';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { spacingScale } from '@/theme';
 

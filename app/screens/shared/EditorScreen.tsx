@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import type { FormSubmission } from '@/hooks/account/useFormSubmission';
+import type { FormSubmission } from '@/hooks/useFormSubmission';
 
 import { SubmitButton } from './SubmitButton';
 

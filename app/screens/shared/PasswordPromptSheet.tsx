@@ -6,8 +6,8 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { FormTextField } from '@/components/FormTextField';
-import { useFormSubmission } from '@/hooks/account/useFormSubmission';
 import type { PasswordPrompt } from '@/hooks/account/useRecentSignInAction';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { NoticeBanner } from '@/components/NoticeBanner';
-import type { FormSubmission } from '@/hooks/account/useFormSubmission';
+import type { FormSubmission } from '@/hooks/useFormSubmission';
 
 interface SubmitButtonProps {
   label: string;

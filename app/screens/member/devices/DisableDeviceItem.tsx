@@ -1,8 +1,8 @@
 import type { Device } from '@varco/domain/access/device';
 import type { ReactElement } from 'react';
 
-import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { PasswordPromptSheet } from '@/app/screens/shared/PasswordPromptSheet';
+import { ActionItem } from '@/components/ActionItem';
 import { useOwnDeviceDeactivation } from '@/hooks/devices/useOwnDeviceDeactivation';
 
 interface DisableDeviceItemProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { DeviceStatusItem } from '@/app/screens/shared/DeviceStatusItem';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
+import { ActionItem } from '@/components/ActionItem';
 import { ListGroup } from '@/components/ListGroup';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { SectionTitle } from '@/components/SectionTitle';

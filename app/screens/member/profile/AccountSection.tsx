@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionItem } from '@/app/screens/shared/ActionItem';
 import { PasswordPromptSheet } from '@/app/screens/shared/PasswordPromptSheet';
+import { ActionItem } from '@/components/ActionItem';
 import { BottomSheet } from '@/components/BottomSheet';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionTitle } from '@/components/SectionTitle';

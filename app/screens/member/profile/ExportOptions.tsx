@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionItem } from '@/app/screens/shared/ActionItem';
+import { ActionItem } from '@/components/ActionItem';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/ListGroup';
 import { NoticeBanner } from '@/components/NoticeBanner';

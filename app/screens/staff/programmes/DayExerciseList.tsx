@@ -4,6 +4,7 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { ExercisePickerSheet } from '@/app/screens/shared/exercises/ExercisePickerSheet';
 import { useScreenScrollProps } from '@/components/useScreenScrollProps';
+import { useErrorScroll } from '@/hooks/programmes/useErrorScroll';
 import type { ProgrammeDays } from '@/hooks/programmes/useProgrammeDays';
 import type { ProgrammeForm } from '@/hooks/programmes/useProgrammeForm';
 import { useProgrammeItems } from '@/hooks/programmes/useProgrammeItems';
@@ -13,7 +14,6 @@ import { AddExerciseButton } from './AddExerciseButton';
 import { DayHeading } from './DayHeading';
 import { EmptyDayCard } from './EmptyDayCard';
 import { ProgrammeItemCard } from './ProgrammeItemCard';
-import { useErrorScroll } from './useErrorScroll';
 
 const INITIAL_CARD_COUNT = 5;
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { FieldError } from '@/components/FieldError';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface FieldGroupProps {
   label: string;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { FieldValues, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorMessage } from './useErrorMessage';
 
 export interface FormSubmission {
   submitForm: () => void;

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { ListItem } from '@/components/ListItem';
 import { palette, type PaletteColor, type Tone } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListItem } from './ListItem';
 
 interface ActionItemProps {
   title: string;

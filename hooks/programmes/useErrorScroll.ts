@@ -1,8 +1,9 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 
-import type { ProgrammeDays } from '@/hooks/programmes/useProgrammeDays';
 import { spacingScale } from '@/theme';
+
+import type { ProgrammeDays } from './useProgrammeDays';
 
 /** Lets the error message, or the rows of a newly selected day, be laid out first. */
 const LAYOUT_DELAY_MS = 100;
