@@ -1,11 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import type { Reader } from '@varco/domain/access/reader';
 import {
   getReaderFormValues,
   readerFormSchema,
   type ReaderFormValues,
 } from '@varco/domain/access/readerForm';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ import { showToast } from '@/components/showToast';
 import { generateUuid } from '@/services/random';
 
 import { useCallable } from '../useCallable';
-import { useDiscardGuard } from '../useDiscardGuard';
+import { useEditorExit } from '../useEditorExit';
 import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useSession } from '../useSession';
@@ -26,7 +26,6 @@ interface ReaderEditor {
 /** Saves to `editedReader`, or creates a reader without one, and then shows that reader. */
 export function useReaderEditor(editedReader?: Reader): ReaderEditor {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const centreId = useSession().centre.id;
   const { mutateAsync: saveReader } = useCallable('saveReader');
   // Every attempt sends the same id, so a retry after a lost reply creates no duplicate.
@@ -34,12 +33,12 @@ export function useReaderEditor(editedReader?: Reader): ReaderEditor {
   const [savedReader, setSavedReader] = useState<Reader | null>(null);
   const form = useSchemaForm(readerFormSchema, getReaderFormValues(editedReader));
 
-  useDiscardGuard(form.formState.isDirty && savedReader === null);
-  useEffect(() => {
+  useEditorExit({
+    isDirty: form.formState.isDirty,
+    isSaved: savedReader !== null,
     // For a new reader the stack has no such screen, and `popTo` replaces the editor with one.
-    if (savedReader)
-      navigation.dispatch(StackActions.popTo('ReaderDetail', { reader: savedReader }));
-  }, [navigation, savedReader]);
+    exitAction: StackActions.popTo('ReaderDetail', { reader: savedReader }),
+  });
 
   async function saveValues(values: ReaderFormValues): Promise<void> {
     await saveReader({ ...values, id });

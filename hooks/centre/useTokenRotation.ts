@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { Reader } from '@varco/domain/access/reader';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import { useCallable } from '../useCallable';
 import { useErrorToast } from '../useErrorToast';
+import { useExitGuard } from '../useExitGuard';
 import { useServices } from '../useServices';
 import { READER_TOKENS_QUERY_KEY } from './useReaderHealth';
 
@@ -58,15 +59,13 @@ export function useTokenRotation(reader: Reader): TokenRotation {
     onSettled: () => void queryClient.invalidateQueries({ queryKey: READER_TOKENS_QUERY_KEY }),
   });
 
-  usePreventRemove(rotation.isPending || rotation.isSuccess, ({ data }) => {
-    void requestConfirmation({
+  useExitGuard(rotation.isPending || rotation.isSuccess, () =>
+    requestConfirmation({
       title: t('centre.token.leaveTitle'),
       message: t('centre.token.leaveMessage'),
       confirmLabel: t('centre.token.leave'),
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+    }),
+  );
 
   const accessListUrl = `${firebase.functionsUrl}/getAccessList`;
   return {

@@ -8,7 +8,7 @@ import {
   type LessonDraft,
   type LessonFormValues,
 } from '@varco/domain/lessons/lessonForm';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ import { getFailureReason } from '@/api/BackendError';
 import { updateLesson } from '@/api/timetable';
 import { showToast } from '@/components/showToast';
 
-import { useDiscardGuard } from '../useDiscardGuard';
+import { useEditorExit } from '../useEditorExit';
 import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useServices } from '../useServices';
@@ -66,14 +66,14 @@ export function useLessonEditor(
     (lesson) => lesson.id === editedLesson?.id || isFromEarlierAttempt(lesson),
   );
 
-  // Navigation waits for the render that releases the guard.
-  useDiscardGuard(isDirty && savedDate === null);
-  useEffect(() => {
-    if (savedDate === null) return;
-    navigation.dispatch(
-      StackActions.popTo('StaffHome', { screen: 'Timetable', params: { date: savedDate } }),
-    );
-  }, [navigation, savedDate]);
+  useEditorExit({
+    isDirty,
+    isSaved: savedDate !== null,
+    exitAction: StackActions.popTo('StaffHome', {
+      screen: 'Timetable',
+      params: { date: savedDate },
+    }),
+  });
 
   async function writeDraft(draft: LessonDraft): Promise<void> {
     if (editedLesson) {

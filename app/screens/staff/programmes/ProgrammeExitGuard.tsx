@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import type { ProgrammeForm } from '@/hooks/programmes/useProgrammeForm';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditorExit } from '@/hooks/useEditorExit';
 
 interface ProgrammeExitGuardProps extends Pick<ProgrammeForm, 'control'> {
   isSaved: boolean;
@@ -14,14 +12,7 @@ interface ProgrammeExitGuardProps extends Pick<ProgrammeForm, 'control'> {
  * own, it keeps a change of `isDirty` from rendering every exercise.
  */
 export function ProgrammeExitGuard({ control, isSaved }: ProgrammeExitGuardProps): null {
-  const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
-
-  // Navigation waits for the render that releases the guard.
-  useDiscardGuard(isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [navigation, isSaved]);
-
+  useEditorExit({ isDirty, isSaved });
   return null;
 }
