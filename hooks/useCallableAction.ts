@@ -2,10 +2,9 @@ import type { CallableInput, CallableName } from '@varco/domain/callables';
 
 import type { ConfirmationRequest } from '@/components/ConfirmDialog';
 import { showToast } from '@/components/showToast';
-import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import { useCallable } from './useCallable';
-import { useErrorToast } from './useErrorToast';
+import { useConfirmedAction } from './useConfirmedAction';
 
 interface CallableActionOptions<Name extends CallableName> {
   input: CallableInput<Name>;
@@ -25,14 +24,11 @@ export function useCallableAction<Name extends CallableName>(
   { input, confirmation, successTitle }: CallableActionOptions<Name>,
 ): CallableAction {
   const { mutateAsync, isPending } = useCallable(name);
-  const requestConfirmation = useConfirmDialog();
-  const showErrorToast = useErrorToast();
 
-  async function confirmAndCall(): Promise<void> {
-    if (confirmation && !(await requestConfirmation(confirmation))) return;
+  async function sendRequest(): Promise<void> {
     await mutateAsync(input);
     showToast({ tone: 'success', title: successTitle });
   }
 
-  return { runAction: () => void confirmAndCall().catch(showErrorToast), isPending };
+  return { runAction: useConfirmedAction(sendRequest, confirmation), isPending };
 }

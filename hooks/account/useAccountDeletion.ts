@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
-import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import { useAccountActions } from '../useAccountActions';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useRecentSignInAction, type PasswordPrompt } from './useRecentSignInAction';
 
 /** How far the account's registration got, which decides what a deletion removes. */
@@ -18,21 +18,16 @@ interface AccountDeletion {
 export function useAccountDeletion(stage: AccountStage): AccountDeletion {
   const { t } = useTranslation();
   const { deleteAccount } = useAccountActions();
-  const requestConfirmation = useConfirmDialog();
-  const { runAction, isRunning, passwordPrompt } = useRecentSignInAction(async () => {
+  const { runAction, isPending, passwordPrompt } = useRecentSignInAction(async () => {
     await deleteAccount();
     showToast({ tone: 'success', title: t('account.deletion.done') });
   });
+  const requestDeletion = useConfirmedAction(runAction, {
+    title: t('account.deletion.title'),
+    message: t(`account.deletion.message.${stage}`),
+    confirmLabel: t('account.deletion.action'),
+    isDestructive: true,
+  });
 
-  async function deleteIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('account.deletion.title'),
-      message: t(`account.deletion.message.${stage}`),
-      confirmLabel: t('account.deletion.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) runAction();
-  }
-
-  return { requestDeletion: () => void deleteIfConfirmed(), isDeleting: isRunning, passwordPrompt };
+  return { requestDeletion, isDeleting: isPending, passwordPrompt };
 }

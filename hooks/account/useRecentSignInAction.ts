@@ -16,7 +16,7 @@ export interface PasswordPrompt {
 
 interface RecentSignInAction {
   runAction: () => void;
-  isRunning: boolean;
+  isPending: boolean;
   /** The props of the `PasswordPromptSheet` that the caller renders. */
   passwordPrompt: PasswordPrompt;
 }
@@ -54,7 +54,7 @@ export function useRecentSignInAction(sendRequest: () => Promise<unknown>): Rece
 
   return {
     runAction: () => action.mutate(),
-    isRunning: action.isPending,
+    isPending: action.isPending,
     passwordPrompt: {
       isVisible: isPromptVisible,
       onSubmit: ({ password }) =>

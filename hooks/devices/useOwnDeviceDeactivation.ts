@@ -2,11 +2,11 @@ import type { Device } from '@varco/domain/access/device';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
-import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import { type PasswordPrompt, useRecentSignInAction } from '../account/useRecentSignInAction';
 import { useCallable } from '../useCallable';
 import type { CallableAction } from '../useCallableAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useMemberSession } from '../useMemberSession';
 import { getDeviceName } from './getDeviceName';
 
@@ -20,9 +20,8 @@ export function useOwnDeviceDeactivation(device: Device): OwnDeviceDeactivation 
   const { t } = useTranslation();
   const target = useMemberSession().device?.id === device.id ? 'current' : 'other';
   const textValues = { device: getDeviceName(t, device) };
-  const requestConfirmation = useConfirmDialog();
   const disableDevice = useCallable('disableDevice');
-  const { runAction, isRunning, passwordPrompt } = useRecentSignInAction(async () => {
+  const { runAction, isPending, passwordPrompt } = useRecentSignInAction(async () => {
     await disableDevice.mutateAsync({ deviceId: device.id });
     showToast({
       tone: 'success',
@@ -30,21 +29,17 @@ export function useOwnDeviceDeactivation(device: Device): OwnDeviceDeactivation 
       message: t(`devices.disable.${target}.nextStep`),
     });
   });
-
-  async function disableIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t(`devices.disable.${target}.title`, textValues),
-      message: t(`devices.disable.${target}.message`),
-      confirmLabel: t('devices.disable.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) runAction();
-  }
+  const requestDeactivation = useConfirmedAction(runAction, {
+    title: t(`devices.disable.${target}.title`, textValues),
+    message: t(`devices.disable.${target}.message`),
+    confirmLabel: t('devices.disable.confirm'),
+    isDestructive: true,
+  });
 
   return {
     label: t(`devices.disable.${target}.label`, textValues),
-    runAction: () => void disableIfConfirmed(),
-    isPending: isRunning,
+    runAction: requestDeactivation,
+    isPending,
     passwordPrompt,
   };
 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { sendPasswordReset } from '@/api/auth';
 import { showToast } from '@/components/showToast';
-import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import type { CallableAction } from '../useCallableAction';
-import { useErrorToast } from '../useErrorToast';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
@@ -15,9 +14,7 @@ export function usePasswordResetOffer(): CallableAction {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { email } = useSession().user;
-  const requestConfirmation = useConfirmDialog();
-  const showErrorToast = useErrorToast();
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync: sendResetLink, isPending } = useMutation({
     mutationFn: () => sendPasswordReset(firebase, email),
     onSuccess: () =>
       showToast({
@@ -25,17 +22,12 @@ export function usePasswordResetOffer(): CallableAction {
         title: t('devices.passwordReset.sentTitle'),
         message: t('devices.passwordReset.sentMessage', { email }),
       }),
-    onError: (error) => showErrorToast(error),
+  });
+  const runAction = useConfirmedAction(sendResetLink, {
+    title: t('devices.passwordReset.title'),
+    message: t('devices.passwordReset.message', { email }),
+    confirmLabel: t('devices.passwordReset.confirm'),
   });
 
-  async function sendLinkIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('devices.passwordReset.title'),
-      message: t('devices.passwordReset.message', { email }),
-      confirmLabel: t('devices.passwordReset.confirm'),
-    });
-    if (isConfirmed) mutate();
-  }
-
-  return { runAction: () => void sendLinkIfConfirmed(), isPending };
+  return { runAction, isPending };
 }

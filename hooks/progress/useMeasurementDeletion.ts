@@ -2,10 +2,9 @@ import type { Measurement } from '@varco/domain/progress/measurement';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
-import { useConfirmDialog } from '@/components/useConfirmDialog';
 
 import { useRecordActions } from '../records/useRecordActions';
-import { useErrorToast } from '../useErrorToast';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useProgressFormatter } from './useProgressFormatter';
 
 /** Returns a function that asks for confirmation and then deletes `measurement`. */
@@ -16,25 +15,20 @@ export function useMeasurementDeletion(
   const { t } = useTranslation();
   const { formatDate, formatMetricValue } = useProgressFormatter();
   const { deleteRecord } = useRecordActions('measurements');
-  const requestConfirmation = useConfirmDialog();
-  const showErrorToast = useErrorToast();
 
-  async function deleteIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('progress.deletion.title'),
-      message: t('progress.deletion.message', {
-        date: formatDate(measurement.date),
-        weight: formatMetricValue('weightKg', measurement.weightKg),
-      }),
-      confirmLabel: t('progress.deletion.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-
+  async function deleteMeasurement(): Promise<void> {
     await deleteRecord(measurement.id);
     onDeleted();
     showToast({ tone: 'success', title: t('progress.deletion.deleted') });
   }
 
-  return () => void deleteIfConfirmed().catch(showErrorToast);
+  return useConfirmedAction(deleteMeasurement, {
+    title: t('progress.deletion.title'),
+    message: t('progress.deletion.message', {
+      date: formatDate(measurement.date),
+      weight: formatMetricValue('weightKg', measurement.weightKg),
+    }),
+    confirmLabel: t('progress.deletion.confirm'),
+    isDestructive: true,
+  });
 }

@@ -15,7 +15,7 @@ import { PasswordPromptSheet } from './PasswordPromptSheet';
 export function DeviceSetupCard(): ReactElement {
   const { t } = useTranslation();
   const { registerDevice } = useAccountActions();
-  const { runAction, isRunning, passwordPrompt } = useRecentSignInAction(registerDevice);
+  const { runAction, isPending, passwordPrompt } = useRecentSignInAction(registerDevice);
 
   return (
     <SurfaceCard tone="accent">
@@ -29,7 +29,7 @@ export function DeviceSetupCard(): ReactElement {
       </AppText>
       <ActionButton
         label={t('account.deviceSetup.submit')}
-        isLoading={isRunning}
+        isLoading={isPending}
         onPress={runAction}
       />
       <PasswordPromptSheet {...passwordPrompt} />

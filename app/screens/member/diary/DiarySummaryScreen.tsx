@@ -30,7 +30,7 @@ export function DiarySummaryScreen({
   const { summary, isLoading, hasFullHistory, error, refreshRecords } = useDiarySummary(entryId);
   const exercises = useExercises();
   const { editEntry } = useWorkoutLauncher();
-  const deleteEntry = useDiaryDeletion(entryId, closeScreen);
+  const requestDeletion = useDiaryDeletion(entryId, closeScreen);
 
   function closeScreen(): void {
     navigation.goBack();
@@ -91,7 +91,7 @@ export function DiarySummaryScreen({
         variant="danger"
         icon="trash-can-outline"
         label={t('diary.summary.delete')}
-        onPress={() => void deleteEntry()}
+        onPress={requestDeletion}
       />
     </ScrollScreen>
   );

@@ -13,7 +13,7 @@ import { getInputError } from '@/i18n/getInputError';
 export function WorkoutDetails(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const discardWorkout = useWorkoutDiscard();
+  const requestDiscard = useWorkoutDiscard();
   const { mode, updateDraft } = useDraftEditor().getState();
   const date = useDraftState(({ draft }) => draft.date);
   const note = useDraftState(({ draft }) => draft.note);
@@ -37,11 +37,7 @@ export function WorkoutDetails(): ReactElement {
         onChangeText={(nextNote) => updateDraft((draft) => ({ ...draft, note: nextNote }))}
       />
       {mode === 'log' && (
-        <TextLink
-          color="danger"
-          label={t('workout.discard')}
-          onPress={() => void discardWorkout()}
-        />
+        <TextLink color="danger" label={t('workout.discard')} onPress={requestDiscard} />
       )}
     </>
   );
