@@ -30,6 +30,8 @@ interface ActionMenuProps {
   isPending?: boolean;
 }
 
+export type MenuActions = Pick<ActionMenuProps, 'actions' | 'isPending'>;
+
 type MenuState = { phase: 'closed' | 'open' } | { phase: 'closing'; selectedAction?: MenuAction };
 
 /**

@@ -1,6 +1,4 @@
-import type { LiveQuery } from './useLiveQuery';
-
-type QueryState = Omit<LiveQuery<unknown>, 'data'>;
+import type { QueryState } from './useLiveQuery';
 
 /** Reports the first error among `queries`, and retries only those that failed. */
 export function combineQueryStates(queries: QueryState[]): QueryState {

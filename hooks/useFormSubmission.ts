@@ -11,6 +11,11 @@ export interface FormSubmission {
   errorMessage: string | null;
 }
 
+export interface SubmittableForm<Input extends FieldValues, Output = Input> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submission: FormSubmission;
+}
+
 /** Validates `form` and passes its output to `sendRequest`. A failure leaves the input unchanged. */
 export function useFormSubmission<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,

@@ -9,13 +9,16 @@ import { PERSISTED_QUERY_OPTIONS } from '@/sync/queryPersistence';
 import { useIsConnected } from './useIsConnected';
 import { useServices } from './useServices';
 
-export interface LiveQuery<Data> {
-  /** The last data that the server confirmed. It remains available after an error. */
-  data: Data | undefined;
+export interface QueryState {
   /** Null while the listener is healthy. */
   error: unknown;
   isLoading: boolean;
   retryQuery: () => void;
+}
+
+export interface LiveQuery<Data> extends QueryState {
+  /** The last data that the server confirmed. It remains available after an error. */
+  data: Data | undefined;
 }
 
 interface LiveQueryOptions {

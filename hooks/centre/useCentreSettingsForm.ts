@@ -4,23 +4,17 @@ import {
   type CentreFormValues,
   type CentreSettings,
 } from '@varco/domain/accounts/centreForm';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
 
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
-import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useFormSubmission, type SubmittableForm } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useSession } from '../useSession';
 
-interface CentreSettingsForm {
-  form: UseFormReturn<CentreFormValues, unknown, CentreSettings>;
-  submission: FormSubmission;
-}
-
-export function useCentreSettingsForm(): CentreSettingsForm {
+export function useCentreSettingsForm(): SubmittableForm<CentreFormValues, CentreSettings> {
   const { t } = useTranslation();
   const { centre } = useSession();
   const { mutateAsync: updateCentre, isSuccess: isSaved } = useCallable('updateCentre');

@@ -6,7 +6,6 @@ import {
   type ReaderFormValues,
 } from '@varco/domain/access/readerForm';
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
@@ -14,17 +13,12 @@ import { generateUuid } from '@/services/random';
 
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
-import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useFormSubmission, type SubmittableForm } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useSession } from '../useSession';
 
-interface ReaderEditor {
-  form: UseFormReturn<ReaderFormValues, unknown, ReaderFormValues>;
-  submission: FormSubmission;
-}
-
 /** Saves to `editedReader`, or creates a reader without one, and then shows that reader. */
-export function useReaderEditor(editedReader?: Reader): ReaderEditor {
+export function useReaderEditor(editedReader?: Reader): SubmittableForm<ReaderFormValues> {
   const { t } = useTranslation();
   const centreId = useSession().centre.id;
   const { mutateAsync: saveReader } = useCallable('saveReader');

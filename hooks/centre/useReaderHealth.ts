@@ -7,18 +7,15 @@ import { callFunction } from '@/api/callFunction';
 
 import { useIsConnected } from '../useIsConnected';
 import { useIsForeground } from '../useIsForeground';
-import { OFFLINE_ERROR } from '../useLiveQuery';
+import { OFFLINE_ERROR, type QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 
 export const READER_TOKENS_QUERY_KEY = ['readerTokens'];
 const REFETCH_INTERVAL_MS = 15 * SECOND_MS;
 
-interface ReaderHealthQuery {
+interface ReaderHealthQuery extends QueryState {
   /** Returns undefined until the token statuses have loaded. */
   getHealth: (readerId: string) => ReaderHealth | undefined;
-  isLoading: boolean;
-  error: unknown;
-  retryQuery: () => void;
 }
 
 /** Polls while its screen is visible, because the rules allow no listener on the tokens. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sendPasswordReset } from '@/api/auth';
 import { callFunction } from '@/api/callFunction';
-import type { MenuAction } from '@/components/ActionMenu';
+import type { MenuActions } from '@/components/ActionMenu';
 import { showToast } from '@/components/showToast';
 import { useConfirmDialog } from '@/components/useConfirmDialog';
 
@@ -13,12 +13,7 @@ import { useErrorToast } from '../useErrorToast';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
-interface StaffAccountActions {
-  actions: MenuAction[];
-  isPending: boolean;
-}
-
-export function useStaffAccountActions({ id: userId, email }: User): StaffAccountActions {
+export function useStaffAccountActions({ id: userId, email }: User): MenuActions {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { readers } = useSession();

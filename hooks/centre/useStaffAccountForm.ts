@@ -1,5 +1,4 @@
 import { accountCallables } from '@varco/domain/accounts/accountCallables';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { sendPasswordReset } from '@/api/auth';
@@ -7,7 +6,7 @@ import { showToast } from '@/components/showToast';
 
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
-import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useFormSubmission, type SubmittableForm } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 import { useServices } from '../useServices';
 
@@ -15,13 +14,8 @@ interface StaffAccountValues {
   email: string;
 }
 
-interface StaffAccountForm {
-  form: UseFormReturn<StaffAccountValues, unknown, StaffAccountValues>;
-  submission: FormSubmission;
-}
-
 /** Creates the account, closes the screen and sends the e-mail with which its password is set. */
-export function useStaffAccountForm(): StaffAccountForm {
+export function useStaffAccountForm(): SubmittableForm<StaffAccountValues> {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { mutateAsync: createStaffAccount, isSuccess: isSaved } = useCallable('createStaffAccount');

@@ -5,8 +5,9 @@ import { useState } from 'react';
 
 import { observeCentrePresences } from '@/api/presences';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { useMembersById } from '../members/useMembersById';
-import { useLiveQuery } from '../useLiveQuery';
+import { useLiveQuery, type QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 import { useToday } from '../useToday';
@@ -17,15 +18,12 @@ export interface PresenceRow {
   member: Member | null;
 }
 
-export interface TodayPresences {
+export interface TodayPresences extends QueryState {
   /** Newest first. A presence is listed once its member has loaded. */
   rows: PresenceRow[];
   /** True once the server has confirmed that there are no presences. */
   isEmpty: boolean;
-  isLoading: boolean;
-  error: unknown;
   loadNextPage: () => void;
-  retryQuery: () => void;
 }
 
 /** One listener covers every loaded page, so a presence that a phone uploads late appears in order. */
@@ -60,12 +58,7 @@ export function useTodayPresences(initialCount: number): TodayPresences {
     if (data?.length === maxCount) setMaxCount(maxCount * 2);
   }
 
-  function retryQuery(): void {
-    presencesQuery.retryQuery();
-    membersQuery.retryQuery();
-  }
-
-  const error = presencesQuery.error ?? membersQuery.error;
+  const { error, retryQuery } = combineQueryStates([presencesQuery, membersQuery]);
   const isLoading = error === null && rows.length !== data?.length;
   return { rows, isEmpty: data?.length === 0, isLoading, error, loadNextPage, retryQuery };
 }

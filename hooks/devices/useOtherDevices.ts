@@ -1,12 +1,12 @@
 import { type OtherDevices, selectOtherDevices } from '@varco/domain/access/otherDevices';
 import { MINUTE_MS } from '@varco/domain/common/calendar';
 
-import type { LiveQuery } from '../useLiveQuery';
+import type { QueryState } from '../useLiveQuery';
 import { useMemberSession } from '../useMemberSession';
 import { useNow } from '../useNow';
 import { useMemberDevices } from './useMemberDevices';
 
-export function useOtherDevices(): OtherDevices & Omit<LiveQuery<unknown>, 'data'> {
+export function useOtherDevices(): OtherDevices & QueryState {
   const { member, device } = useMemberSession();
   const now = useNow(MINUTE_MS);
   const { data: devices = [], isLoading, error, retryQuery } = useMemberDevices(member.id);

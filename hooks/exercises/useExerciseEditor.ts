@@ -15,18 +15,15 @@ import { generateUuid } from '@/services/random';
 
 import { useCallable } from '../useCallable';
 import { useEditorExit } from '../useEditorExit';
-import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useFormSubmission, type SubmittableForm } from '../useFormSubmission';
 import { useSchemaForm } from '../useSchemaForm';
 
 export type ExerciseForm = UseFormReturn<ExerciseFormValues, unknown, ExerciseContent>;
 
-interface ExerciseEditorState {
-  form: ExerciseForm;
-  submission: FormSubmission;
-}
-
 /** Saves to `editedExercise`, or creates an exercise without one, and then closes the screen. */
-export function useExerciseEditor(editedExercise?: Exercise): ExerciseEditorState {
+export function useExerciseEditor(
+  editedExercise?: Exercise,
+): SubmittableForm<ExerciseFormValues, ExerciseContent> {
   const { t } = useTranslation();
   const { mutateAsync: saveExercise, isSuccess: isSaved } = useCallable('saveExercise');
   // Every attempt sends the same id, so a retry after a lost reply creates no duplicate.

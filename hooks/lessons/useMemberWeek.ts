@@ -30,7 +30,7 @@ interface MemberWeek {
   /** The day of the member's first upcoming booking after this week. */
   laterBookingDate: CalendarDate | undefined;
   error: unknown;
-  retryQueries: () => void;
+  retryQuery: () => void;
 }
 
 export function useMemberWeek(weekStart: CalendarDate): MemberWeek {
@@ -71,6 +71,6 @@ export function useMemberWeek(weekStart: CalendarDate): MemberWeek {
     currentBookings,
     laterBookingDate: laterBooking && getCalendarDate(laterBooking.startAt, centre.timezone),
     error,
-    retryQueries: retryQuery,
+    retryQuery,
   };
 }

@@ -10,12 +10,12 @@ import { observeSessionDocument } from '@/api/sessionDocuments';
 import { combineQueryStates } from '../combineQueryStates';
 import { useMemberDevices } from '../devices/useMemberDevices';
 import { useActiveProgramme } from '../programmes/useActiveProgramme';
-import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
+import { useLiveQuery, type QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
 /** Each part is undefined until it has loaded. `member` is null when the document is missing. */
-interface MemberRecord extends Omit<LiveQuery<unknown>, 'data'> {
+interface MemberRecord extends QueryState {
   member: Member | null | undefined;
   devices: Device[] | undefined;
   programme: Programme | null | undefined;

@@ -5,14 +5,13 @@ import { useState } from 'react';
 import { createMemberLoader } from '@/api/memberLoader';
 
 import { useIsConnected } from '../useIsConnected';
+import type { QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
-interface MembersQuery {
+interface MembersQuery extends QueryState {
   /** The members loaded so far, with null for a deleted member. */
   data: Map<string, Member | null> | undefined;
-  error: unknown;
-  retryQuery: () => void;
 }
 
 /** Reads each of `memberIds` once while the component is mounted. */
@@ -21,7 +20,7 @@ export function useMembersById(memberIds: string[]): MembersQuery {
   const centreId = useSession().centre.id;
   const isConnected = useIsConnected();
   const [loadMembers] = useState(() => createMemberLoader(firebase, centreId));
-  const { data, error, refetch } = useQuery({
+  const { data, error, isLoading, refetch } = useQuery({
     queryKey: ['membersById', memberIds],
     queryFn: () => loadMembers(memberIds),
     enabled: isConnected,
@@ -31,5 +30,5 @@ export function useMembersById(memberIds: string[]): MembersQuery {
   const [latestData, setLatestData] = useState(data);
   if (data && data !== latestData) setLatestData(data);
 
-  return { data: latestData, error, retryQuery: () => void refetch() };
+  return { data: latestData, error, isLoading, retryQuery: () => void refetch() };
 }

@@ -6,7 +6,7 @@ import { observeDeviceRequests } from '@/api/deviceRequests';
 import { observePendingMembers } from '@/api/members';
 
 import { combineQueryStates } from '../combineQueryStates';
-import { type LiveQuery, useLiveQuery } from '../useLiveQuery';
+import { useLiveQuery, type QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
@@ -17,7 +17,7 @@ export type RegistrationRow =
   | { kind: 'member'; id: string; member: Member }
   | { kind: 'device'; id: string; request: DeviceRequest };
 
-interface Registrations extends Omit<LiveQuery<unknown>, 'data'> {
+interface Registrations extends QueryState {
   /** Counts members and devices, whatever the search text. Undefined until both have loaded. */
   pendingCount: number | undefined;
   rows: RegistrationRow[];

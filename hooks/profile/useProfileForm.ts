@@ -1,20 +1,14 @@
 import { profileFormSchema, type ProfileFormValues } from '@varco/domain/accounts/profileForm';
-import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/showToast';
 
 import { useAccountActions } from '../useAccountActions';
-import { useFormSubmission, type FormSubmission } from '../useFormSubmission';
+import { useFormSubmission, type SubmittableForm } from '../useFormSubmission';
 import { useMemberSession } from '../useMemberSession';
 import { useSchemaForm } from '../useSchemaForm';
 
-interface ProfileForm {
-  form: UseFormReturn<ProfileFormValues, unknown, ProfileFormValues>;
-  submission: FormSubmission;
-}
-
-export function useProfileForm(onSaved: () => void): ProfileForm {
+export function useProfileForm(onSaved: () => void): SubmittableForm<ProfileFormValues> {
   const { t } = useTranslation();
   const { member } = useMemberSession();
   const { updateProfile } = useAccountActions();

@@ -2,14 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Lesson } from '@varco/domain/lessons/lesson';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuAction } from '@/components/ActionMenu';
+import type { MenuAction, MenuActions } from '@/components/ActionMenu';
 
 import { useCallableAction } from '../useCallableAction';
-
-export interface MenuActions {
-  actions: MenuAction[];
-  isPending: boolean;
-}
 
 export function useLessonActions(lesson: Lesson, hasAttendance: boolean): MenuActions {
   const { t } = useTranslation();

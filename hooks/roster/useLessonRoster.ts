@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { observeLesson } from '@/api/lessons';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { useMembersById } from '../members/useMembersById';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
@@ -36,12 +37,7 @@ export function useLessonRoster(lessonId: string): LessonRoster {
     () => (bookings && membersById ? buildRoster(bookings, membersById, language) : []),
     [bookings, membersById, language],
   );
-
-  function retryQuery(): void {
-    lessonQuery.retryQuery();
-    bookingsQuery.retryQuery();
-    membersQuery.retryQuery();
-  }
+  const { error, retryQuery } = combineQueryStates([lessonQuery, bookingsQuery, membersQuery]);
 
   return {
     lesson: lessonQuery.data,
@@ -49,7 +45,7 @@ export function useLessonRoster(lessonId: string): LessonRoster {
     isEmpty: bookings?.length === 0,
     attendedCount: bookings?.filter(({ state }) => state === 'attended').length ?? 0,
     noShowCount: bookings?.filter(({ state }) => state === 'noShow').length ?? 0,
-    error: lessonQuery.error ?? bookingsQuery.error ?? membersQuery.error,
+    error,
     retryQuery,
   };
 }

@@ -6,10 +6,9 @@ import {
 } from '@varco/domain/lessons/roster';
 import { useTranslation } from 'react-i18next';
 
-import type { MenuAction } from '@/components/ActionMenu';
+import type { MenuAction, MenuActions } from '@/components/ActionMenu';
 
 import { type CallableAction, useCallableAction } from '../useCallableAction';
-import type { MenuActions } from './useLessonActions';
 
 const APPEARANCE_BY_CORRECTION: Record<AttendanceState, Pick<MenuAction, 'icon' | 'tone'>> = {
   attended: { icon: 'check-circle-outline', tone: 'success' },

@@ -5,6 +5,7 @@ import type { Programme } from '@varco/domain/training/programme';
 import { countWeekSessions } from '@varco/domain/training/trainingWeek';
 import { useMemo } from 'react';
 
+import { combineQueryStates } from '../combineQueryStates';
 import { useExercises } from '../exercises/useExercises';
 import { useActiveProgramme } from '../programmes/useActiveProgramme';
 import type { RecordsResult } from '../records/useRecords';
@@ -39,6 +40,7 @@ export function useTrainingOverview(): TrainingOverview {
   const exercisesQuery = useExercises();
   const diary = useDiary();
   const queries = [programmeQuery, exercisesQuery];
+  const { error, retryQuery } = combineQueryStates(queries);
   const programme = programmeQuery.data;
   const { entries, hasFullHistory } = diary;
 
@@ -52,9 +54,7 @@ export function useTrainingOverview(): TrainingOverview {
   }, [programme, entries, hasFullHistory, today]);
 
   function refreshOverview(): Promise<void> {
-    for (const query of queries) {
-      if (query.error !== null) query.retryQuery();
-    }
+    retryQuery();
     return diary.refreshRecords();
   }
 
@@ -69,8 +69,7 @@ export function useTrainingOverview(): TrainingOverview {
     exercisesById: exercisesQuery.exercisesById,
     recentDiary: { ...diary, entries: recentEntries.slice(0, RECENT_ENTRY_COUNT) },
     isLoading: programme ? diary.isLoading || exercisesQuery.isLoading : programmeQuery.isLoading,
-    hasError:
-      queries.some(({ error }) => error !== null) || (hasFullHistory && diary.error !== null),
+    hasError: error !== null || (hasFullHistory && diary.error !== null),
     hasStoredData: queries.every(({ data }) => data !== undefined),
     refreshOverview,
   };

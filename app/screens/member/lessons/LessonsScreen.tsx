@@ -32,7 +32,7 @@ export function LessonsScreen({
   const { formatDate } = useFormatter();
   const selection = useWeekSelection(route.params);
   const { weekStart, selectedDate, selectDate } = selection;
-  const { entries, currentBookings, laterBookingDate, error, retryQueries } =
+  const { entries, currentBookings, laterBookingDate, error, retryQuery } =
     useMemberWeek(weekStart);
   const [filter, setFilter] = useState<LessonFilter>('all');
   const listRef = useRef<FlatList<LessonEntry>>(null);
@@ -88,7 +88,7 @@ export function LessonsScreen({
           {!isBookingList && (
             <DayStrip selection={selection} bookedDates={bookedEntries.map(({ date }) => date)} />
           )}
-          <QueryErrorBanner error={error} onRetry={retryQueries} />
+          <QueryErrorBanner error={error} onRetry={retryQuery} />
           <LessonNotices bookings={currentBookings} />
         </View>
       }
