@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import {
   getUserKey,
+  isCorruptText,
   parseVersioned,
   serializeVersioned,
   type StorageFormat,
@@ -19,6 +20,8 @@ export interface PersistedStoreDefinition<Value> extends StorageFormat<Value> {
 export interface PersistedState<Value> {
   /** False until the stored value has been read. */
   isRestored: boolean;
+  /** True when the stored value was unreadable, until `updateValue` replaces it. */
+  isCorrupt: boolean;
   value: Value;
   /**
    * Changes `value`, synchronously once `isRestored` is true, and resolves when it is in storage.
@@ -38,6 +41,7 @@ export function createPersistedStore<Value>(
   const key = getUserKey(userId, definition.name);
   const store = createStore<PersistedState<Value>>(() => ({
     isRestored: false,
+    isCorrupt: false,
     value: definition.defaultValue,
     updateValue,
   }));
@@ -49,13 +53,13 @@ export function createPersistedStore<Value>(
       return null;
     });
     const value = parseVersioned(definition, text) ?? definition.defaultValue;
-    store.setState({ isRestored: true, value });
+    store.setState({ isRestored: true, isCorrupt: isCorruptText(definition, text), value });
   }
 
   async function updateValue(getNextValue: (value: Value) => Value): Promise<void> {
     if (!store.getState().isRestored) await restoration;
     const value = getNextValue(store.getState().value);
-    store.setState({ value });
+    store.setState({ isCorrupt: false, value });
     await storage.setItem(key, serializeVersioned(definition, value));
   }
 

@@ -17,16 +17,25 @@ export function serializeVersioned<Value>(format: StorageFormat<Value>, value: V
 
 const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
 
+function parseEnvelope<Value>(format: StorageFormat<Value>, text: string): { value: Value } | null {
+  try {
+    const { version, value } = envelopeSchema.parse(JSON.parse(text));
+    return version === format.version ? { value: format.schema.parse(value) } : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Returns null when `text` is absent, corrupt or of another version. */
 export function parseVersioned<Value>(
   format: StorageFormat<Value>,
   text: string | null,
 ): Value | null {
   if (text === null) return null;
-  try {
-    const { version, value } = envelopeSchema.parse(JSON.parse(text));
-    return version === format.version ? format.schema.parse(value) : null;
-  } catch {
-    return null;
-  }
+  return parseEnvelope(format, text)?.value ?? null;
+}
+
+/** Distinguishes an unreadable value from an absent one and from a stored null. */
+export function isCorruptText<Value>(format: StorageFormat<Value>, text: string | null): boolean {
+  return text !== null && parseEnvelope(format, text) === null;
 }

@@ -2,6 +2,7 @@ import { account } from './account';
 import { badge } from './badge';
 import { centre } from './centre';
 import { common } from './common';
+import { corruptData } from './corruptData';
 import { devices } from './devices';
 import { diary } from './diary';
 import { errors } from './errors';
@@ -26,6 +27,7 @@ export const italianMessages = {
   badge,
   centre,
   common,
+  corruptData,
   devices,
   diary,
   errors,

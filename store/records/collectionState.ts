@@ -32,6 +32,8 @@ export interface CollectionState<Data> {
   syncedRecords: ReadonlyMap<string, Data>;
   /** The upload queue, by id. An entry hides the synced record with the same id. */
   pendingEntries: ReadonlyMap<string, PendingEntry<Data>>;
+  /** The ids of the stored queue entries that are unreadable. */
+  corruptPendingIds: string[];
   downloadProgress: DownloadProgress | null;
   isLoaded: boolean;
 }

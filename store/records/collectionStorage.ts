@@ -27,7 +27,7 @@ export interface CollectionSettings<Data> {
 }
 
 interface CollectionStorage<Data> {
-  readPendingEntries(): Promise<PendingEntry<Data>[]>;
+  readPendingEntries(): Promise<{ values: PendingEntry<Data>[]; corruptIds: string[] }>;
   writePendingEntry(entry: PendingEntry<Data>): Promise<void>;
   removePendingEntries(ids: string[]): Promise<void>;
   readSyncedRecord(id: string): Promise<Data | null>;
@@ -53,7 +53,7 @@ export function createCollectionStorage<Data extends SyncableRecord>({
   });
 
   return {
-    readPendingEntries: async () => (await pendingTable.readValues()).values,
+    readPendingEntries: () => pendingTable.readValues(),
     writePendingEntry: (entry) => pendingTable.writeValues([[entry.record.id, entry]]),
     removePendingEntries: (ids) => pendingTable.removeValues(ids),
     readSyncedRecord: (id) => syncedTable.readValue(id),

@@ -35,6 +35,8 @@ export interface RecordCollection<Data> {
   confirmUpload: (serverRecord: Data) => Promise<void>;
   /** Marks `entry` as refused, unless the record was saved again meanwhile. */
   markRefused: (entry: PendingEntry<Data>, refusalReason: RefusalReason) => Promise<void>;
+  /** Removes the queue entries of `corruptPendingIds`, except those that were saved again. */
+  discardCorruptEntries: () => Promise<void>;
   storePage: (page: RecordPage<Data>) => Promise<void>;
   /** Removes the synced records and the cursor, and keeps the upload queue. */
   clearSyncedData: () => Promise<void>;
@@ -50,6 +52,7 @@ export function createRecordCollection<Data extends SyncableRecord>(
   const state = createStore<CollectionState<Data>>(() => ({
     syncedRecords: new Map(),
     pendingEntries: new Map(),
+    corruptPendingIds: [],
     downloadProgress: null,
     isLoaded: false,
   }));
@@ -62,8 +65,9 @@ export function createRecordCollection<Data extends SyncableRecord>(
 
   async function loadPendingEntries(): Promise<void> {
     if (hasLoadedPendingEntries) return;
-    const entries = await storage.readPendingEntries();
-    state.setState({ pendingEntries: new Map(entries.map((entry) => [entry.record.id, entry])) });
+    const { values: entries, corruptIds } = await storage.readPendingEntries();
+    const pendingEntries = new Map(entries.map((entry) => [entry.record.id, entry]));
+    state.setState({ pendingEntries, corruptPendingIds: corruptIds });
     hasLoadedPendingEntries = true;
   }
 
@@ -121,6 +125,12 @@ export function createRecordCollection<Data extends SyncableRecord>(
     if (isCurrentEntry(entry)) await storePendingEntry({ ...entry, refusalReason: reason });
   }
 
+  async function discardCorruptEntries(): Promise<void> {
+    const { corruptPendingIds, pendingEntries } = state.getState();
+    await storage.removePendingEntries(corruptPendingIds.filter((id) => !pendingEntries.has(id)));
+    state.setState({ corruptPendingIds: [] });
+  }
+
   async function storePage({ records, cursor, hasMore }: RecordPage<Data>): Promise<void> {
     await storeSyncedRecords(records);
     const hadFullHistory = state.getState().downloadProgress?.hasFullHistory ?? false;
@@ -144,6 +154,7 @@ export function createRecordCollection<Data extends SyncableRecord>(
     addSaveListener,
     confirmUpload: (serverRecord) => enqueueOperation(() => storeSyncedRecords([serverRecord])),
     markRefused: (entry, reason) => enqueueOperation(() => markRefused(entry, reason)),
+    discardCorruptEntries: () => enqueueOperation(discardCorruptEntries),
     storePage: (page) => enqueueOperation(() => storePage(page)),
     clearSyncedData: () => enqueueHistoryOperation(() => enqueueOperation(clearSyncedData)),
   };

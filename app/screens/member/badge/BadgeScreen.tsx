@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CorruptDataBanner } from '@/app/screens/shared/CorruptDataBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 
 import { RecentPresences } from '../presences/RecentPresences';
@@ -11,7 +12,9 @@ export function BadgeScreen(): ReactElement {
   return (
     <ScrollScreen header={<BadgeTitleBar />}>
       <BadgePanel />
-      {/* Below the panel, so that its late arrival moves neither Open nor a reader row. */}
+      {/* Below the panel, so that their late arrival moves neither Open nor a reader row. */}
+      <CorruptDataBanner dataKind="handsFreeSettings" />
+      <CorruptDataBanner dataKind="presences" />
       <NextBookingCard />
       <RecentPresences />
     </ScrollScreen>

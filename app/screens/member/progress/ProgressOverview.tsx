@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CorruptDataBanner } from '@/app/screens/shared/CorruptDataBanner';
 import { StoredDataBanner } from '@/app/screens/shared/StoredDataBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -62,6 +63,7 @@ export function ProgressOverview({ progress, onAdd }: ProgressOverviewProps): Re
           onRetry={() => void progress.refreshProgress()}
         />
       )}
+      <CorruptDataBanner dataKind="measurements" />
       {renderMetrics()}
       <View style={tileStyles.grid}>
         {weeklySeries.map((series) => (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorruptDataBanner } from '@/app/screens/shared/CorruptDataBanner';
 import { StoredDataBanner } from '@/app/screens/shared/StoredDataBanner';
 import { ActionButton } from '@/components/ActionButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -50,6 +51,8 @@ export function TrainingScreen(): ReactElement {
           onRetry={() => void refreshOverview()}
         />
       )}
+      <CorruptDataBanner dataKind="diaryDraft" />
+      <CorruptDataBanner dataKind="diaryEntries" />
       {hasDraft && <ResumeWorkoutCard {...draftSummary} onResume={resumeWorkout} />}
       {programme === null ? (
         <NoProgrammeCard hasDraft={hasDraft} onStartFreeWorkout={startFreeWorkout} />
