@@ -9,8 +9,8 @@ import type { z } from 'zod';
 
 import { BackendError } from './BackendError';
 import { parseDocument, parseDocuments } from './documents';
+import { SERVER_SNAPSHOT_TIMEOUT_MS } from './snapshotTimeout';
 
-const SERVER_SNAPSHOT_TIMEOUT_MS = 8_000;
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 export interface Observer<Data> {

@@ -119,6 +119,12 @@ export class TestPhone {
     this.networkMonitor.setConnected(mode !== 'refuse');
   }
 
+  /** An unreachable backend resets every connection, while the phone still reports a network. */
+  setBackendReachable(isReachable: boolean) {
+    this.networkMode = isReachable ? 'forward' : 'refuse';
+    this.appProcess?.networkProxy.setMode(this.networkMode);
+  }
+
   /** Makes every reader poll the server once. Readers do not poll by themselves in tests. */
   async refreshAccessLists() {
     await Promise.all(this.readers.map((reader) => reader.refreshAccessList()));
