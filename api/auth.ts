@@ -61,6 +61,15 @@ export function signOutAccount({ auth }: FirebaseClients): Promise<void> {
   return auth.signOut();
 }
 
+/**
+ * Makes the SDK sign out if the account was disabled or its password was reset. Otherwise it finds
+ * that out only when the ID token expires, up to an hour later.
+ */
+export async function signOutIfRevoked({ auth }: FirebaseClients): Promise<void> {
+  // The account listeners report a sign-out, and a network failure must change nothing.
+  await auth.currentUser?.reload().catch(() => undefined);
+}
+
 /** Renews the sign-in time, for a function that refused with `recentSignInRequired`. */
 export async function reauthenticateAccount(
   firebase: FirebaseClients,

@@ -1,6 +1,7 @@
 import type { User } from '@varco/domain/accounts/user';
+import { AppState } from 'react-native';
 
-import { signOutAccount } from '@/api/auth';
+import { signOutAccount, signOutIfRevoked } from '@/api/auth';
 import { getFailureReason } from '@/api/BackendError';
 import type { Observable } from '@/api/observables';
 import { observeReaders, observeSessionDocument } from '@/api/sessionDocuments';
@@ -19,7 +20,10 @@ export function startSessionListeners(
   user: User,
   deviceCode: string | undefined,
 ): () => void {
-  const stopFunctions: (() => void)[] = [];
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void signOutIfRevoked(firebase);
+  });
+  const stopFunctions = [() => appStateSubscription.remove()];
 
   function startListener<Data>(observable: Observable<Data>, onData: (data: Data) => void): void {
     stopFunctions.push(observable({ onData, onError: logUnexpectedError }));
