@@ -30,6 +30,10 @@ export interface Formatter {
   formatNumber: (value: number, options?: Intl.NumberFormatOptions) => string;
   formatTime: (instant: EpochMs) => string;
   formatDate: (value: CalendarDate | EpochMs, style?: keyof typeof DATE_STYLES) => string;
+  /** "9 Jan", or "9 Jan 2026" in another year. */
+  formatShortDate: (date: CalendarDate) => string;
+  /** "July", with the year if the name alone would be read as the current month. */
+  formatPastMonth: (date: CalendarDate) => string;
   /** "Today", "Yesterday", "Tomorrow", "Sat 9 Jan", or "9 Jan 2026" in another year. */
   formatRelativeDate: (value: CalendarDate | EpochMs) => string;
   /** "Yesterday, 18:12" */
@@ -66,6 +70,16 @@ export function createFormatter({ t, locale, timezone, today }: FormatterOptions
       DateTime.fromISO(toCalendarDate(value), { zone: 'utc', locale }).toLocaleString(
         DATE_STYLES[style],
       ),
+
+    formatShortDate: (date) =>
+      formatter.formatDate(date, isCurrentYear(date) ? 'dayMonth' : 'dayMonthYear'),
+
+    formatPastMonth: (date) => {
+      const { formatDate } = formatter;
+      const monthName = formatDate(date, 'month');
+      const isAmbiguous = !isCurrentYear(date) && monthName === formatDate(today, 'month');
+      return isAmbiguous ? formatDate(date, 'monthYear') : monthName;
+    },
 
     formatRelativeDate: (value) => {
       const date = toCalendarDate(value);

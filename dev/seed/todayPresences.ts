@@ -1,4 +1,4 @@
-import { getCalendarDate, getInstant, MINUTE_MS } from '@varco/domain/common/calendar';
+import { getCalendarDate, getDayStart, MINUTE_MS } from '@varco/domain/common/calendar';
 import type { EpochMs } from '@varco/domain/common/fields';
 
 import type { MemberFixture } from '../fixtures/memberFixture';
@@ -21,7 +21,7 @@ export async function seedTodayPresences(
   timezone: string,
   now: EpochMs,
 ): Promise<void> {
-  const dayStart = getInstant(getCalendarDate(now, timezone), '00:00', timezone);
+  const dayStart = getDayStart(getCalendarDate(now, timezone), timezone);
   for (const [index, { ageMin, readerName, ...fields }] of PRESENCES.entries()) {
     const member = members[index];
     const at = Math.max(dayStart, now - ageMin * MINUTE_MS);

@@ -1,6 +1,6 @@
 import type { Presence } from '@varco/domain/access/presence';
 import type { Member } from '@varco/domain/accounts/member';
-import { addDays, getInstant } from '@varco/domain/common/calendar';
+import { addDays, getDayStart } from '@varco/domain/common/calendar';
 import { useState } from 'react';
 
 import { observeCentrePresences } from '@/api/presences';
@@ -33,8 +33,8 @@ export function useTodayPresences(initialCount: number): TodayPresences {
   const today = useToday();
   const [maxCount, setMaxCount] = useState(initialCount);
 
-  const startAt = getInstant(today, '00:00', timezone);
-  const endAt = getInstant(addDays(today, 1), '00:00', timezone);
+  const startAt = getDayStart(today, timezone);
+  const endAt = getDayStart(addDays(today, 1), timezone);
   const filter = { centreId, startAt, endAt, maxCount };
   const presencesQuery = useLiveQuery(
     ['centrePresences', filter],

@@ -1,6 +1,5 @@
-import { addDays } from '@varco/domain/common/calendar';
+import { addDays, getDayStart } from '@varco/domain/common/calendar';
 import type { Booking } from '@varco/domain/lessons/booking';
-import { getDayStart } from '@varco/domain/lessons/lessonWeek';
 
 import type { LiveQuery } from '../useLiveQuery';
 import { useSession } from '../useSession';

@@ -7,13 +7,12 @@ import { useToday } from '../useToday';
 /** Returns "3 days · since 7 Dec", "3 days · from today" or "3 days · from 18 Jan". */
 export function useProgrammeSummary({ days, startDate, active }: Programme): string {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatShortDate } = useFormatter();
   const today = useToday();
 
   function formatStartDate(): string {
     if (startDate === today) return t('programmes.start.today');
-    const isCurrentYear = startDate.slice(0, 4) === today.slice(0, 4);
-    const date = formatDate(startDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+    const date = formatShortDate(startDate);
     const isInProgress = active && startDate < today;
     return t(isInProgress ? 'programmes.start.since' : 'programmes.start.from', { date });
   }

@@ -1,10 +1,8 @@
-import type { CalendarDate } from '@varco/domain/common/fields';
 import type { Metric } from '@varco/domain/progress/metricSeries';
 
 import type { Formatter } from '@/i18n/createFormatter';
 
 import { useFormatter } from '../useFormatter';
-import { useToday } from '../useToday';
 
 const METRIC_DIGITS = { minimumFractionDigits: 1, maximumFractionDigits: 2 };
 
@@ -15,10 +13,6 @@ interface ProgressFormatter extends Formatter {
   formatMetricValue: (metric: Metric, value: number) => string;
   /** "+0.9", "−3.2" or "0.0" */
   formatChange: (change: number) => string;
-  /** "9 Jan", or "9 Jan 2026" in another year. */
-  formatShortDate: (date: CalendarDate) => string;
-  /** "July", with the year if the name alone would be read as the current month. */
-  formatPastMonth: (date: CalendarDate) => string;
 }
 
 /** Returns the text that follows a number. The space is non-breaking. */
@@ -28,11 +22,6 @@ export function getUnitSuffix(metric: Metric | 'volume'): string {
 
 export function useProgressFormatter(): ProgressFormatter {
   const formatter = useFormatter();
-  const today = useToday();
-
-  function isCurrentYear(date: CalendarDate): boolean {
-    return date.slice(0, 4) === today.slice(0, 4);
-  }
 
   function formatMetricNumber(value: number): string {
     return formatter.formatNumber(value, METRIC_DIGITS);
@@ -46,14 +35,6 @@ export function useProgressFormatter(): ProgressFormatter {
       const magnitude = formatMetricNumber(Math.abs(change));
       if (change === 0) return magnitude;
       return `${change > 0 ? '+' : '−'}${magnitude}`;
-    },
-    formatShortDate: (date) =>
-      formatter.formatDate(date, isCurrentYear(date) ? 'dayMonth' : 'dayMonthYear'),
-    formatPastMonth: (date) => {
-      const monthName = formatter.formatDate(date, 'month');
-      const isAmbiguous =
-        !isCurrentYear(date) && monthName === formatter.formatDate(today, 'month');
-      return isAmbiguous ? formatter.formatDate(date, 'monthYear') : monthName;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { getPeriodBounds } from '@varco/domain/access/visits';
+import { getDayStart } from '@varco/domain/common/calendar';
 
 import type { PresenceRecord } from '@/store/records/presenceRecord';
 
@@ -16,7 +16,7 @@ const RECENT_PRESENCE_COUNT = 5;
 export function useRecentPresences(): RecordsResult<PresenceRecord> {
   const { entries, ...result } = useGrantedPresences();
   const { timezone } = useSession().centre;
-  const { start: todayStart } = getPeriodBounds(useToday(), 'day', timezone);
+  const todayStart = getDayStart(useToday(), timezone);
 
   const recentEntries = result.hasFullHistory
     ? entries

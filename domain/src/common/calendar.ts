@@ -31,6 +31,10 @@ export function getInstant(date: CalendarDate, time: string, timezone: string): 
   return DateTime.fromISO(`${date}T${time}`, { zone: timezone }).toMillis();
 }
 
+export function getDayStart(date: CalendarDate, timezone: string): EpochMs {
+  return getInstant(date, '00:00', timezone);
+}
+
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, 1 - DateTime.fromISO(date, { zone: 'utc' }).weekday);

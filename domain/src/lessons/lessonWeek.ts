@@ -1,10 +1,6 @@
-import { addDays, DAYS_PER_WEEK, getCalendarDate, getInstant } from '../common/calendar';
+import { addDays, DAYS_PER_WEEK, getCalendarDate, getDayStart } from '../common/calendar';
 import type { CalendarDate, EpochMs } from '../common/fields';
 import type { TimeInterval } from './lesson';
-
-export function getDayStart(date: CalendarDate, timezone: string): EpochMs {
-  return getInstant(date, '00:00', timezone);
-}
 
 export function getWeekInterval(weekStart: CalendarDate, timezone: string): TimeInterval {
   return {

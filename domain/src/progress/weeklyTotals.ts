@@ -1,6 +1,6 @@
 import type { Presence } from '../access/presence';
 import { isVisit, listVisitDates } from '../access/visits';
-import { addDays, DAY_MS, DAYS_PER_WEEK, getInstant, getWeekStart } from '../common/calendar';
+import { addDays, DAY_MS, DAYS_PER_WEEK, getDayStart, getWeekStart } from '../common/calendar';
 import type { CalendarDate, EpochMs } from '../common/fields';
 import type { DiaryEntry } from '../training/diaryEntry';
 import { computeVolume } from '../training/volume';
@@ -26,8 +26,8 @@ export function listWeeks(
   let startDate = getWeekStart(rangeStart);
   while (startDate <= today) {
     const endDate = addDays(startDate, DAYS_PER_WEEK);
-    const startAt = weeks.at(-1)?.endAt ?? getInstant(startDate, '00:00', timezone);
-    weeks.push({ startDate, endDate, startAt, endAt: getInstant(endDate, '00:00', timezone) });
+    const startAt = weeks.at(-1)?.endAt ?? getDayStart(startDate, timezone);
+    weeks.push({ startDate, endDate, startAt, endAt: getDayStart(endDate, timezone) });
     startDate = endDate;
   }
   return weeks;
