@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { DeviceServices } from '@/services/DeviceServices';
-import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { removeCredential } from './credentialStorage';
 import { createSerialQueue } from './serialQueue';
+import { listKeys, removeKeys } from './storageKeys';
 import { getUserKey, parseVersioned, serializeVersioned } from './versionedStorage';
 
 const MEMBER_IDS_KEY = 'varco.localMemberIds';
@@ -16,13 +16,6 @@ export interface LocalMembers {
   addMember: (userId: string) => Promise<void>;
   /** Removes every stored value of `userId`, including those that sign-out keeps. */
   eraseMember: (userId: string) => Promise<void>;
-}
-
-async function removeUserKeys(storage: KeyValueStorage, userId: string): Promise<void> {
-  const keyPrefix = getUserKey(userId, '');
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  // AsyncStorage rejects an empty batch.
-  if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 export function createLocalMembers({
@@ -46,7 +39,8 @@ export function createLocalMembers({
     listMemberIds,
     addMember: (userId) => updateMemberIds((ids) => [...new Set([...ids, userId])]),
     async eraseMember(userId) {
-      await removeUserKeys(keyValueStorage, userId);
+      const userKeys = await listKeys(keyValueStorage, getUserKey(userId, ''));
+      await removeKeys(keyValueStorage, userKeys);
       await removeCredential(secureStorage, userId);
       // The id goes last, so an interrupted erasure is repeated.
       await updateMemberIds((ids) => ids.filter((id) => id !== userId));

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
+import { listKeys, removeKeys } from '../storageKeys';
 import { parseVersioned, serializeVersioned, type StorageFormat } from '../versionedStorage';
 
 /** Touches are handled between two reads, so a long history does not block the JS thread. */
@@ -19,19 +20,10 @@ export function createStorageTable<Value>(
   keyPrefix: string,
   format: StorageFormat<Value>,
 ): StorageTable<Value> {
-  async function listKeys(): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  }
-
-  async function removeKeys(keys: string[]): Promise<void> {
-    // AsyncStorage rejects an empty batch.
-    if (keys.length > 0) await storage.multiRemove(keys);
-  }
-
   return {
     readValue: async (id) => parseVersioned(format, await storage.getItem(keyPrefix + id)),
     async readValues() {
-      const keys = await listKeys();
+      const keys = await listKeys(storage, keyPrefix);
       const values: Value[] = [];
       const corruptIds: string[] = [];
       for (let offset = 0; offset < keys.length; offset += READ_BATCH_SIZE) {
@@ -50,7 +42,11 @@ export function createStorageTable<Value>(
         rows.map(([id, value]) => [keyPrefix + id, serializeVersioned(format, value)]),
       );
     },
-    removeValues: (ids) => removeKeys(ids.map((id) => keyPrefix + id)),
-    clearValues: async () => removeKeys(await listKeys()),
+    removeValues: (ids) =>
+      removeKeys(
+        storage,
+        ids.map((id) => keyPrefix + id),
+      ),
+    clearValues: async () => removeKeys(storage, await listKeys(storage, keyPrefix)),
   };
 }

@@ -1,5 +1,6 @@
 import { addAccountListener, getCurrentAccount } from '@/api/auth';
 import { reconnectFirestore } from '@/api/firebaseClients';
+import { createSerialQueue } from '@/store/serialQueue';
 
 import type { AppRuntime } from '../appRuntime';
 import { createRetryingTask } from '../retryingTask';
@@ -38,14 +39,15 @@ function isSessionMissing({ services, sessionStore }: AppRuntime): boolean {
 /** Starts restoring the stored session at once, since the first screen waits for it. */
 export function createSessionController(runtime: AppRuntime): SessionController {
   const { firebase, networkMonitor } = runtime.services;
-  let previousOperation = restoreSession(runtime).then(() => resumeSignOut(runtime));
+  // Two concurrent fetches on a new phone would register two devices.
+  const enqueueOperation = createSerialQueue();
+  const restoration = restoreSession(runtime).then(() => resumeSignOut(runtime));
+  enqueueOperation(() => restoration).catch((error: unknown) => {
+    console.warn('resumeSignOut failed', error);
+  });
 
-  // Calls run in sequence: two concurrent fetches on a new phone would register two devices.
   function reconcileSession(): Promise<void> {
-    const operation = previousOperation.then(() => matchSessionToAccount(runtime));
-    // The caller reports or retries a failure of `operation`.
-    previousOperation = operation.catch(() => undefined);
-    return operation;
+    return enqueueOperation(() => matchSessionToAccount(runtime));
   }
 
   function startSessionSync(): () => void {
