@@ -1,21 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { controlSize, cornerRadius, palette, spacingScale } from '@/theme';
 
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
+import { FieldGroup, type FieldGroupProps } from './FieldGroup';
 import { Icon, type IconName } from './Icon';
 
-export interface FieldProps {
-  label: string;
-  /** Leaves `label` to screen readers only. */
-  isLabelHidden?: boolean;
+export interface FieldProps extends Omit<FieldGroupProps, 'children'> {
   icon?: IconName;
-  error?: string;
   /** Draws the error border with no message, for fields that share one `FieldError`. */
   isInvalid?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface FieldFrameProps extends FieldProps {
@@ -35,23 +29,16 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   return (
-    <View style={[styles.field, style]}>
-      {!isLabelHidden && (
-        <AppText variant="label" color="textSecondary">
-          {label}
-        </AppText>
-      )}
+    <FieldGroup label={label} isLabelHidden={isLabelHidden} error={error} style={style}>
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} size={22} color="textMuted" />}
         {children}
       </View>
-      {error ? <FieldError message={error} /> : null}
-    </View>
+    </FieldGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   box: {
     minHeight: controlSize.regular,
     flexDirection: 'row',

@@ -1,24 +1,35 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
-interface FieldGroupProps {
+export interface FieldGroupProps {
   label: string;
+  /** Leaves `label` to screen readers only. */
+  isLabelHidden?: boolean;
   error?: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** One label and one error message for content that is not a single bordered field. */
-export function FieldGroup({ label, error, children }: FieldGroupProps): ReactElement {
+/** One label above `children` and one error message below them. */
+export function FieldGroup({
+  label,
+  isLabelHidden,
+  error,
+  style,
+  children,
+}: FieldGroupProps): ReactElement {
   return (
-    <View style={styles.group}>
-      <AppText variant="label" color="textSecondary">
-        {label}
-      </AppText>
+    <View style={[styles.group, style]}>
+      {!isLabelHidden && (
+        <AppText variant="label" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       {children}
-      {error !== undefined && <FieldError message={error} />}
+      {error ? <FieldError message={error} /> : null}
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '@/theme';
 
 import { AppText } from './AppText';
-import { FieldError } from './FieldError';
 import type { FieldProps } from './FieldFrame';
+import { FieldGroup } from './FieldGroup';
 import type { SelectOption } from './SelectControlProps';
 import { SelectField } from './SelectField';
 
@@ -46,10 +46,7 @@ export function TimeField({ label, error, style, value, onChange }: TimeFieldPro
   };
 
   return (
-    <View style={[styles.field, style]}>
-      <AppText variant="label" color="textSecondary">
-        {label}
-      </AppText>
+    <FieldGroup label={label} error={error} style={style}>
       <View style={styles.parts}>
         <SelectField
           {...partProps}
@@ -69,13 +66,11 @@ export function TimeField({ label, error, style, value, onChange }: TimeFieldPro
           onChange={(nextMinute) => onChange(`${hour}:${nextMinute}`)}
         />
       </View>
-      {error ? <FieldError message={error} /> : null}
-    </View>
+    </FieldGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   parts: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
   part: { flex: 1 },
 });

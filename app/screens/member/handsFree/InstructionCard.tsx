@@ -1,12 +1,10 @@
 import { ACTIVATION_MINUTES } from '@varco/domain/headset/activationWindow';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { NumberedList } from '@/components/NumberedList';
 import { SectionTitle } from '@/components/SectionTitle';
 import { SurfaceCard } from '@/components/SurfaceCard';
-import { cornerRadius, getToneFill, spacingScale } from '@/theme';
 
 const STEP_KEYS = ['first', 'second', 'third'] as const;
 
@@ -17,38 +15,17 @@ interface InstructionCardProps {
 
 export function InstructionCard({ topic, children }: InstructionCardProps): ReactElement {
   const { t } = useTranslation();
+  const steps = STEP_KEYS.map((stepKey) =>
+    t(`headset.instructions.${topic}.${stepKey}`, { minutes: ACTIVATION_MINUTES }),
+  );
 
   return (
     <>
       <SectionTitle title={t(`headset.instructions.${topic}.title`)} />
       <SurfaceCard>
-        {STEP_KEYS.map((stepKey, index) => (
-          <View key={stepKey} accessible style={styles.step}>
-            <View style={styles.stepNumber}>
-              <AppText variant="label" color="accent">
-                {index + 1}
-              </AppText>
-            </View>
-            <AppText style={styles.stepText}>
-              {t(`headset.instructions.${topic}.${stepKey}`, { minutes: ACTIVATION_MINUTES })}
-            </AppText>
-          </View>
-        ))}
+        <NumberedList lines={steps} />
         {children}
       </SurfaceCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacingScale.md },
-  stepNumber: {
-    minWidth: spacingScale.xl,
-    minHeight: spacingScale.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: cornerRadius.full,
-    backgroundColor: getToneFill('accent'),
-  },
-  stepText: { flex: 1 },
-});
