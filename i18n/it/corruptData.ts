@@ -7,5 +7,5 @@ export const corruptData: typeof source = {
     'Una misurazione non ancora sincronizzata risulta danneggiata. Controlla le ultime.',
   diaryDraft: 'L’allenamento in corso risulta danneggiato e non può essere ripreso.',
   handsFreeSettings:
-    'Le impostazioni di voce e auricolari risultano danneggiate. Reimpostale nel Profilo.',
+    'Le impostazioni di voce e cuffie risultano danneggiate. Reimpostale nel Profilo.',
 };
