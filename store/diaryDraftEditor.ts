@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 export interface DraftEditorState {
   mode: DraftMode;
   draft: DiaryDraft;
-  /** The invalid set that blocked the last tick or save. The next change clears it. */
-  refusal: (SetPath & { action: 'tick' | 'save' }) | null;
+  /** The invalid set that blocked the last completion or save. The next change clears it. */
+  refusal: (SetPath & { action: 'complete' | 'save' }) | null;
   updateDraft: (getNextDraft: (draft: DiaryDraft) => DiaryDraft) => void;
 }
 

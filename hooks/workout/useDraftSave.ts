@@ -13,7 +13,7 @@ import { useDraftEditor } from './DraftEditorContext';
 import { useDraftIssueToast } from './useDraftIssueToast';
 import { useStoredDraftUpdate } from './useStoredDraftUpdate';
 
-export type UntickedSetsAnswer = 'count' | 'drop' | 'cancel';
+export type IncompleteSetsAnswer = 'count' | 'drop' | 'cancel';
 
 type SaveState =
   { phase: 'idle' | 'saving' | 'saved' } | { phase: 'confirming'; setCounts: SetCounts };
@@ -22,7 +22,7 @@ interface DraftSave {
   saveState: SaveState;
   /** Saves at once if every set is done, and otherwise enters the `confirming` phase. */
   requestSave: () => void;
-  answerUntickedSets: (answer: UntickedSetsAnswer) => void;
+  answerIncompleteSets: (answer: IncompleteSetsAnswer) => void;
 }
 
 export function useDraftSave(): DraftSave {
@@ -65,12 +65,12 @@ export function useDraftSave(): DraftSave {
     else void saveDoneSets(draft);
   }
 
-  function answerUntickedSets(answer: UntickedSetsAnswer): void {
+  function answerIncompleteSets(answer: IncompleteSetsAnswer): void {
     setSaveState({ phase: 'idle' });
     const { draft } = editor.getState();
     if (answer === 'count') void saveDoneSets(markAllSetsDone(draft));
     if (answer === 'drop') void saveDoneSets(draft);
   }
 
-  return { saveState, requestSave, answerUntickedSets };
+  return { saveState, requestSave, answerIncompleteSets };
 }

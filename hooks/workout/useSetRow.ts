@@ -30,7 +30,7 @@ interface SetRowState {
   set: DraftSet;
   loadError: string | undefined;
   repsError: string | undefined;
-  /** The field to focus after a tick or a save was refused because of this set. */
+  /** The field to focus after a completion or a save was refused because of this set. */
   refusedField: 'load' | 'reps' | null;
   changeTexts: (texts: Partial<SetTexts>) => void;
   copyValues: (values: SetValues) => void;
@@ -56,7 +56,7 @@ export function useSetRow(path: SetPath): SetRowState | null {
 
   function completeSet(texts: SetTexts): void {
     if (!parseSetTexts(texts)) {
-      editor.setState({ refusal: { ...path, action: 'tick' } });
+      editor.setState({ refusal: { ...path, action: 'complete' } });
       void notificationAsync(NotificationFeedbackType.Error);
       return;
     }

@@ -40,11 +40,11 @@ export const workout = {
     skip: 'Skip',
     finished: 'Rest is over',
   },
-  untickedDialog: {
+  incompleteSetsDialog: {
     title_one: '{{count}} set isn’t ticked',
     title_other: '{{count}} sets aren’t ticked',
     message: 'Count what you haven’t ticked as done, or drop it and save the rest.',
-    noneTickedMessage:
+    noneDoneMessage:
       'A workout needs at least one set. Count everything as done, or go back and tick what you did.',
     count_one: 'Count it',
     count_other: 'Count them',

@@ -42,11 +42,11 @@ export const workout: typeof source = {
     skip: 'Salta',
     finished: 'Recupero finito',
   },
-  untickedDialog: {
+  incompleteSetsDialog: {
     title_one: '{{count}} serie non è spuntata',
     title_other: '{{count}} serie non sono spuntate',
     message: 'Conta come fatto ciò che non hai spuntato, oppure escludilo e salva il resto.',
-    noneTickedMessage:
+    noneDoneMessage:
       'Serve almeno una serie. Conta tutto come fatto, oppure torna indietro e spunta ciò che hai svolto.',
     count_one: 'Contala',
     count_other: 'Contale',

@@ -17,7 +17,7 @@ async function completeWorkout(options?) {
   return app;
 }
 
-describe('saving with unticked sets', () => {
+describe('saving with incomplete sets', () => {
   it.each([
     ['Count them', [3]],
     ['Drop them', [1]],

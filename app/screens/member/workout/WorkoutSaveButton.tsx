@@ -5,11 +5,11 @@ import { ActionButton } from '@/components/ActionButton';
 import { useDraftExit } from '@/hooks/workout/useDraftExit';
 import { useDraftSave } from '@/hooks/workout/useDraftSave';
 
-import { UntickedSetsDialog } from './UntickedSetsDialog';
+import { IncompleteSetsDialog } from './IncompleteSetsDialog';
 
 export function WorkoutSaveButton(): ReactElement {
   const { t } = useTranslation();
-  const { saveState, requestSave, answerUntickedSets } = useDraftSave();
+  const { saveState, requestSave, answerIncompleteSets } = useDraftSave();
   const isSaved = saveState.phase === 'saved';
   useDraftExit(isSaved);
 
@@ -22,7 +22,7 @@ export function WorkoutSaveButton(): ReactElement {
         onPress={requestSave}
       />
       {saveState.phase === 'confirming' && (
-        <UntickedSetsDialog {...saveState.setCounts} onAnswer={answerUntickedSets} />
+        <IncompleteSetsDialog {...saveState.setCounts} onAnswer={answerIncompleteSets} />
       )}
     </>
   );

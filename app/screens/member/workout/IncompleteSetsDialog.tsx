@@ -3,30 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import type { UntickedSetsAnswer } from '@/hooks/workout/useDraftSave';
+import type { IncompleteSetsAnswer } from '@/hooks/workout/useDraftSave';
 
-interface UntickedSetsDialogProps extends SetCounts {
-  onAnswer: (answer: UntickedSetsAnswer) => void;
+interface IncompleteSetsDialogProps extends SetCounts {
+  onAnswer: (answer: IncompleteSetsAnswer) => void;
 }
 
-export function UntickedSetsDialog({
+export function IncompleteSetsDialog({
   doneSetCount,
   setCount,
   onAnswer,
-}: UntickedSetsDialogProps): ReactElement {
+}: IncompleteSetsDialogProps): ReactElement {
   const { t } = useTranslation();
   const count = setCount - doneSetCount;
   const canDrop = doneSetCount > 0;
   const dropAction = {
-    label: t('workout.untickedDialog.drop', { count }),
+    label: t('workout.incompleteSetsDialog.drop', { count }),
     onPress: () => onAnswer('drop'),
   };
 
   return (
     <ConfirmDialog
-      title={t('workout.untickedDialog.title', { count })}
-      message={t(`workout.untickedDialog.${canDrop ? 'message' : 'noneTickedMessage'}`)}
-      confirmLabel={t('workout.untickedDialog.count', { count })}
+      title={t('workout.incompleteSetsDialog.title', { count })}
+      message={t(`workout.incompleteSetsDialog.${canDrop ? 'message' : 'noneDoneMessage'}`)}
+      confirmLabel={t('workout.incompleteSetsDialog.count', { count })}
       alternative={canDrop ? dropAction : undefined}
       onAnswer={(isConfirmed) => onAnswer(isConfirmed ? 'count' : 'cancel')}
     />
