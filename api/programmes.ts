@@ -23,8 +23,6 @@ export const PROGRAMME_PAGE_SIZE = 20;
 export interface ProgrammeCriteria {
   centreId: string;
   isActive: boolean;
-  /** Omit it to include every member. */
-  memberId?: string;
 }
 
 export interface ProgrammeRow {
@@ -40,11 +38,24 @@ interface ProgrammePage {
 
 function buildProgrammeQuery(
   { firestore }: FirebaseClients,
-  { centreId, isActive, memberId }: ProgrammeCriteria,
+  { centreId, isActive }: ProgrammeCriteria,
 ): Query {
-  const constraints = [where('centreId', '==', centreId), where('active', '==', isActive)];
-  if (memberId) constraints.push(where('memberId', '==', memberId));
-  return query(collection(firestore, 'programmes'), ...constraints);
+  return query(
+    collection(firestore, 'programmes'),
+    where('centreId', '==', centreId),
+    where('active', '==', isActive),
+  );
+}
+
+function buildActiveProgrammeQuery(
+  firebase: FirebaseClients,
+  centreId: string,
+  memberId: string,
+): Query {
+  return query(
+    buildProgrammeQuery(firebase, { centreId, isActive: true }),
+    where('memberId', '==', memberId),
+  );
 }
 
 /** Emits null while the member has no active programme. */
@@ -53,7 +64,7 @@ export function observeActiveProgramme(
   centreId: string,
   memberId: string,
 ): Observable<Programme | null> {
-  const activeQuery = buildProgrammeQuery(firebase, { centreId, memberId, isActive: true });
+  const activeQuery = buildActiveProgrammeQuery(firebase, centreId, memberId);
   const startListener = observeDocuments(activeQuery, programmeSchema);
   return ({ onData, onError }) =>
     startListener({ onData: ([programme]) => onData(programme ?? null), onError });
@@ -64,7 +75,7 @@ export async function fetchActiveProgramme(
   centreId: string,
   memberId: string,
 ): Promise<Programme | null> {
-  const activeQuery = buildProgrammeQuery(firebase, { centreId, memberId, isActive: true });
+  const activeQuery = buildActiveProgrammeQuery(firebase, centreId, memberId);
   const [programme] = await fetchDocuments(activeQuery, programmeSchema);
   return programme ?? null;
 }

@@ -27,7 +27,7 @@ import type { FirebaseClients } from './firebaseClients';
 export const RECORD_PAGE_SIZE = 200;
 
 interface RecordPageRequest<Data> {
-  collectionName: string;
+  collectionName: 'presences' | 'diaryEntries' | 'measurements';
   schema: z.ZodType<Data>;
   memberId: string;
   cursor: SyncCursor | null;
