@@ -37,12 +37,24 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { ...ENGLISH_PERMISSION_TEXTS } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      ...ENGLISH_PERMISSION_TEXTS,
+      // HTTPS only, except for the local network on which a development build reaches Metro.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
     // AsyncStorage holds the Auth refresh token, which a backup would copy to another phone.
     allowBackup: false,
+    // Expo's template and libraries declare these. The system photo picker needs no permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   locales: { en: { ios: ENGLISH_PERMISSION_TEXTS }, it: { ios: ITALIAN_PERMISSION_TEXTS } },
   plugins: [
