@@ -18,7 +18,7 @@ export function useSaveConfirmation(editedLesson: Lesson | undefined): ConfirmSa
       return requestConfirmation({
         title: t('timetable.confirm.affected', { count: editedLesson.bookedCount }),
         message: roomWarning ? `${consequence}\n\n${roomWarning}` : consequence,
-        confirmLabel: t('timetable.editor.saveChanges'),
+        confirmLabel: t('common.saveChanges'),
       });
     }
     if (roomWarning === null) return true;

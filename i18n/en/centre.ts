@@ -1,7 +1,6 @@
 export const centre = {
   managementTitle: 'Manage',
   accountTitle: 'Account',
-  saveChanges: 'Save changes',
   presences: {
     title: 'Today’s entries',
     live: 'Live',

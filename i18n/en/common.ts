@@ -5,6 +5,7 @@ export const common = {
   done: 'Done',
   retry: 'Try again',
   save: 'Save',
+  saveChanges: 'Save changes',
   seeAll: 'See all',
   signOut: 'Sign out',
   loading: 'Loading',

@@ -69,7 +69,6 @@ export const exercises = {
     editTitle: 'Edit exercise',
     previewTitle: 'Video preview',
     create: 'Add to library',
-    saveChanges: 'Save changes',
     created: 'Exercise added',
     updated: 'Exercise saved',
   },

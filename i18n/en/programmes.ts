@@ -27,7 +27,6 @@ export const programmes = {
     copy: 'Copy to another member',
     assign: 'Assign programme',
     assignAgain: 'Assign again',
-    saveChanges: 'Save changes',
     assigned: 'Programme assigned to {{name}}',
     updated: 'Programme updated',
   },

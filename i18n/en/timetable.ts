@@ -10,7 +10,6 @@ export const timetable = {
     editTitle: 'Edit lesson',
     duplicateTitle: 'Duplicate lesson',
     add: 'Add to timetable',
-    saveChanges: 'Save changes',
     bookedMembers_one: '{{count}} member has booked this lesson.',
     bookedMembers_other: '{{count}} members have booked this lesson.',
     pastStart: 'This time has passed, so members can’t book the lesson.',

@@ -3,7 +3,6 @@ import type { centre as source } from '../en/centre';
 export const centre: typeof source = {
   managementTitle: 'Gestione',
   accountTitle: 'Account',
-  saveChanges: 'Salva modifiche',
   presences: {
     title: 'Ingressi di oggi',
     live: 'Live',

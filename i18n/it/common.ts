@@ -7,6 +7,7 @@ export const common: typeof source = {
   done: 'Fine',
   retry: 'Riprova',
   save: 'Salva',
+  saveChanges: 'Salva modifiche',
   seeAll: 'Vedi tutto',
   signOut: 'Esci',
   loading: 'Caricamento',

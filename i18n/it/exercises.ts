@@ -74,7 +74,6 @@ export const exercises: typeof source = {
     editTitle: 'Modifica esercizio',
     previewTitle: 'Anteprima',
     create: 'Aggiungi alla libreria',
-    saveChanges: 'Salva modifiche',
     created: 'Esercizio aggiunto',
     updated: 'Esercizio salvato',
   },

@@ -29,7 +29,6 @@ export const programmes: typeof source = {
     copy: 'Copia per un altro iscritto',
     assign: 'Assegna scheda',
     assignAgain: 'Assegna di nuovo',
-    saveChanges: 'Salva modifiche',
     assigned: 'Scheda assegnata a {{name}}',
     updated: 'Scheda aggiornata',
   },

@@ -12,7 +12,6 @@ export const timetable: typeof source = {
     editTitle: 'Modifica lezione',
     duplicateTitle: 'Duplica lezione',
     add: 'Aggiungi all’orario',
-    saveChanges: 'Salva modifiche',
     bookedMembers_one: '{{count}} iscritto ha prenotato questa lezione.',
     bookedMembers_other: '{{count}} iscritti hanno prenotato questa lezione.',
     pastStart: 'Questo orario è già passato, quindi la lezione non è prenotabile.',

@@ -19,7 +19,7 @@ export function CentreSettingsScreen(): ReactElement {
   return (
     <EditorScreen
       title={t('centre.settings.title')}
-      submitLabel={t('centre.saveChanges')}
+      submitLabel={t('common.saveChanges')}
       submission={submission}
     >
       <FormTextField

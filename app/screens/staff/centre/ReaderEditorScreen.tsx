@@ -20,7 +20,7 @@ export function ReaderEditorScreen({ route }: ScreenProps<'ReaderEditor'>): Reac
   return (
     <EditorScreen
       title={t(reader ? 'centre.readerEditor.editTitle' : 'centre.readerEditor.createTitle')}
-      submitLabel={t(reader ? 'centre.saveChanges' : 'centre.readers.add')}
+      submitLabel={t(reader ? 'common.saveChanges' : 'centre.readers.add')}
       submission={submission}
     >
       <SegmentedControl

@@ -20,7 +20,7 @@ export function ExerciseEditorScreen({
   const exercise = params.exercise && (exercisesById.get(params.exercise.id) ?? params.exercise);
   const { form, submission } = useExerciseEditor(exercise);
   const title = t(exercise ? 'exercises.editor.editTitle' : 'exercises.editor.createTitle');
-  const submitLabel = t(exercise ? 'exercises.editor.saveChanges' : 'exercises.editor.create');
+  const submitLabel = t(exercise ? 'common.saveChanges' : 'exercises.editor.create');
 
   return (
     <EditorScreen title={title} submitLabel={submitLabel} submission={submission}>

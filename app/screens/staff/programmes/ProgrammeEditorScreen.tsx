@@ -18,8 +18,8 @@ import { ProgrammeTitleBar } from './ProgrammeTitleBar';
 
 const SUBMIT_LABEL_KEYS = {
   new: 'programmes.editor.assign',
-  active: 'programmes.editor.saveChanges',
-  outdated: 'programmes.editor.saveChanges',
+  active: 'common.saveChanges',
+  outdated: 'common.saveChanges',
   ended: 'programmes.editor.assignAgain',
 } as const;
 

@@ -27,7 +27,7 @@ export function LessonEditor({
   const { t } = useTranslation();
   const { form, roomCheck, submission } = useLessonEditor(initialValues, editedLesson);
   const bookedCount = editedLesson?.bookedCount ?? 0;
-  const submitLabel = t(editedLesson ? 'timetable.editor.saveChanges' : 'timetable.editor.add');
+  const submitLabel = t(editedLesson ? 'common.saveChanges' : 'timetable.editor.add');
 
   return (
     <EditorScreen title={title} submitLabel={submitLabel} submission={submission}>
