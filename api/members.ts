@@ -19,14 +19,14 @@ import { observeDocuments, type Observable } from './observables';
 
 export const MEMBER_PAGE_SIZE = 25;
 
-export interface MemberSearchCriteria {
+interface MemberSearchCriteria {
   centreId: string;
   /** The result of `parseSearchTerms`. An empty array matches every member. */
   terms: string[];
   status: MemberStatus | null;
 }
 
-export interface MemberPage {
+interface MemberPage {
   members: Member[];
   /** Null after the last page. */
   nextCursor: PageCursor;

@@ -13,7 +13,7 @@ import { SERVER_SNAPSHOT_TIMEOUT_MS } from './snapshotTimeout';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-export interface Observer<Data> {
+interface Observer<Data> {
   onData: (data: Data) => void;
   onError: (error: unknown) => void;
 }

@@ -20,7 +20,7 @@ import { observeDocuments, type Observable } from './observables';
 
 export const PROGRAMME_PAGE_SIZE = 20;
 
-export interface ProgrammeCriteria {
+interface ProgrammeCriteria {
   centreId: string;
   isActive: boolean;
 }

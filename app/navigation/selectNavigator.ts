@@ -1,6 +1,6 @@
 import type { Session } from '@varco/domain/accounts/session';
 
-export type NavigatorName = 'auth' | 'applicant' | 'member' | 'staff';
+type NavigatorName = 'auth' | 'applicant' | 'member' | 'staff';
 
 /** An applicant is a member whom staff have not linked. A suspended member keeps the member screens. */
 export function selectNavigator(session: Session | null): NavigatorName {

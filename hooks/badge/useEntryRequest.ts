@@ -18,7 +18,7 @@ import { useServices } from '../useServices';
 import { type EntryPhase, type EntryReport, useEntryPhase } from './useEntryPhase';
 import { useOutcomeToast } from './useOutcomeToast';
 
-export interface EntryRequest extends ReaderCriteria {
+interface EntryRequest extends ReaderCriteria {
   method: PresenceMethod;
 }
 

@@ -8,7 +8,7 @@ import { useLiveQuery, type LiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
-export interface ExercisesQuery extends LiveQuery<Exercise[]> {
+interface ExercisesQuery extends LiveQuery<Exercise[]> {
   exercisesById: Map<string, Exercise>;
 }
 

@@ -3,7 +3,7 @@ import { createContext, useEffect, useState } from 'react';
 
 import { useServices } from '../useServices';
 
-export interface ListenRequest {
+interface ListenRequest {
   markHandled: () => void;
 }
 

@@ -23,7 +23,7 @@ export interface DraftSummary extends SetCounts {
 }
 
 /** Every function opens the Diary Entry screen. */
-export interface WorkoutLauncher {
+interface WorkoutLauncher {
   draftSummary: DraftSummary | null;
   startWorkout: (programme: Programme, dayIndex: number) => void;
   startFreeWorkout: () => void;

@@ -1,7 +1,6 @@
 export const timetable = {
   addLesson: 'Add lesson',
   occupancy: '{{bookedCount}}/{{capacity}} booked',
-  cancelled: 'Cancelled',
   roomConflict: 'Room clash',
   emptyWeekMessage: 'Add a lesson once and repeat it every week.',
   emptyDayMessage: 'Add one, or pick another day.',

@@ -3,7 +3,6 @@ import type { timetable as source } from '../en/timetable';
 export const timetable: typeof source = {
   addLesson: 'Aggiungi lezione',
   occupancy: '{{bookedCount}}/{{capacity}} prenotati',
-  cancelled: 'Annullata',
   roomConflict: 'Sala occupata',
   emptyWeekMessage: 'Aggiungi una lezione e ripetila ogni settimana.',
   emptyDayMessage: 'Aggiungine una o scegli un altro giorno.',

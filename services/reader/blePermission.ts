@@ -6,7 +6,7 @@ import { getPermissionGroup } from './permissionGroup';
 /** The permission belongs to the installation, so its key has no user id. */
 const STORAGE_KEY_PREFIX = 'bluetoothPermission';
 
-export interface BlePermission {
+interface BlePermission {
   /** Resolves null when `BleManager` may be constructed. Shows no prompt. */
   getBlockingStatus(): Promise<'permissionUndetermined' | 'permissionDenied' | null>;
   requestPermission(): Promise<void>;

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 const ANDROID_12_API_LEVEL = 31;
 
 /** The name under which the system's prompt and settings list the permission to scan. */
-export type PermissionGroup = 'bluetooth' | 'nearbyDevices' | 'location';
+type PermissionGroup = 'bluetooth' | 'nearbyDevices' | 'location';
 
 export function getPermissionGroup(): PermissionGroup {
   if (Platform.OS !== 'android') return 'bluetooth';

@@ -12,7 +12,7 @@ import type { BluetoothStatus, ReaderAdvertisement, ReaderTransport } from './Re
 export const SNAPSHOT_INTERVAL_MS = 300;
 export const DISCOVERY_TIMEOUT_MS = 1500;
 
-export interface ScanState {
+interface ScanState {
   /** Null until the transport has reported a status. */
   bluetoothStatus: BluetoothStatus | null;
   /** True for the first `DISCOVERY_TIMEOUT_MS` of a scan, when a reader in range may be missing. */

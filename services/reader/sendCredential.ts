@@ -17,7 +17,7 @@ import {
 } from './ReaderTransport';
 
 /** Everything is in memory, so sending a credential needs no network request or storage read. */
-export interface EntryContext {
+interface EntryContext {
   transport: ReaderTransport;
   scanner: ReaderScanner;
   credential: DeviceCredential;

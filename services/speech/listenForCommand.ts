@@ -14,7 +14,7 @@ import type {
   Transcript,
 } from './SpeechRecognizer';
 
-export const SILENCE_TIMEOUT_MS = 5 * SECOND_MS;
+const SILENCE_TIMEOUT_MS = 5 * SECOND_MS;
 /**
  * How long a matching interim transcript must stay unchanged. A negation can follow the phrase
  * ("öffne die Tür nicht"), and continuous recognition has no final result before iOS 18.

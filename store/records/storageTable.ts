@@ -7,7 +7,7 @@ import { parseVersioned, serializeVersioned, type StorageFormat } from '../versi
 const READ_BATCH_SIZE = 100;
 
 /** The values stored under one key prefix, each under its own key. */
-export interface StorageTable<Value> {
+interface StorageTable<Value> {
   readValue(id: string): Promise<Value | null>;
   readValues(): Promise<{ values: Value[]; corruptIds: string[] }>;
   writeValues(rows: [id: string, value: Value][]): Promise<void>;

@@ -21,7 +21,7 @@ const FINAL_REFUSAL_REASONS: RefusalReason[] = [
  */
 const QUEUE_FAILURE_REASONS: FailureReason[] = ['unauthenticated', 'tooManyRequests'];
 
-export interface TransferContext<Data> {
+interface TransferContext<Data> {
   collection: RecordCollection<Data>;
   remote: RecordRemote<Data>;
   /** Once aborted, no request starts and no response is stored. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const denialReasonSchema = z.enum([
+const denialReasonSchema = z.enum([
   'unknownDevice',
   'invalidSignature',
   'clockSkew',

@@ -3,7 +3,7 @@ import type { Reader, ReaderKind } from './reader';
 import { isRssiInRange, isSignalExpired, type ReaderSignal } from './readerSignal';
 
 /** A reader of the member's centre that is in range, and may therefore receive a packet. */
-export interface TargetReader {
+interface TargetReader {
   peripheralId: string;
   reader: Reader;
 }

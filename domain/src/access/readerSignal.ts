@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../common/calendar';
 import type { EpochMs } from '../common/fields';
 
-export const MIN_RSSI_DBM = -90;
+const MIN_RSSI_DBM = -90;
 export const SIGNAL_MAX_AGE_MS = 5 * SECOND_MS;
 
 const SIGNAL_LEVEL_THRESHOLDS_DBM = [MIN_RSSI_DBM, -83, -73, -63];

@@ -7,7 +7,6 @@ export const signInFormSchema = z.object({
   // Not trimmed: leading and trailing spaces are part of a password.
   password: z.string().min(1),
 });
-export type SignInFormValues = z.infer<typeof signInFormSchema>;
 
 export const passwordResetFormSchema = signInFormSchema.pick({ email: true });
 

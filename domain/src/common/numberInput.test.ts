@@ -4,7 +4,6 @@ import {
   createDecimalInputSchema,
   createIntegerInputSchema,
   createOptionalDecimalInputSchema,
-  createOptionalIntegerInputSchema,
 } from './numberInput';
 
 function getFirstIssue(schema, text) {
@@ -44,10 +43,9 @@ describe.each([
   });
 });
 
-describe.each([
-  ['required', createIntegerInputSchema(z.int().min(1))],
-  ['optional', createOptionalIntegerInputSchema(z.int().min(1))],
-])('%s integer input', (_, schema) => {
+describe('integer input', () => {
+  const schema = createIntegerInputSchema(z.int().min(1));
+
   it.each(['12', ' 12 ', '012'])('parses %j as 12', (text) => {
     expect(schema.parse(text)).toBe(12);
   });
@@ -72,10 +70,7 @@ describe('blank text', () => {
     },
   );
 
-  it.each([createOptionalIntegerInputSchema, createOptionalDecimalInputSchema])(
-    'is null for %p',
-    (createSchema) => {
-      expect(createSchema(z.number()).parse(' ')).toBeNull();
-    },
-  );
+  it('is null for an optional decimal', () => {
+    expect(createOptionalDecimalInputSchema(z.number()).parse(' ')).toBeNull();
+  });
 });

@@ -41,13 +41,6 @@ export function createIntegerInputSchema(valueSchema: ValueSchema): z.ZodType<nu
   return integerTextSchema.pipe(valueSchema);
 }
 
-/** Like `createIntegerInputSchema`, but blank text is null. */
-export function createOptionalIntegerInputSchema(
-  valueSchema: ValueSchema,
-): z.ZodType<number | null, string> {
-  return integerTextSchema.pipe(valueSchema.nullable());
-}
-
 /** Parses typed digits with an optional decimal comma or point. A sign or blank text is an error. */
 export function createDecimalInputSchema(valueSchema: ValueSchema): z.ZodType<number, string> {
   return decimalTextSchema.pipe(valueSchema);

@@ -20,7 +20,7 @@ export type LessonStatus =
   | { kind: 'lessonStarted'; isBooked: boolean }
   | { kind: 'lessonEnded' | 'lessonCancelled' | 'attended' | 'noShow' };
 
-export interface LessonStatusContext {
+interface LessonStatusContext {
   /** The member's bookings of every state, including any for this lesson. */
   bookings: Booking[];
   memberStatus: MemberStatus;

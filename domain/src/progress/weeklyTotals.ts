@@ -9,7 +9,7 @@ import type { SeriesPoint } from './metricSeries';
 export type WeeklyMetric = 'visits' | 'volume';
 
 /** Monday to Sunday in the centre's timezone. `endDate` and `endAt` are exclusive. */
-export interface WeekBounds {
+interface WeekBounds {
   startDate: CalendarDate;
   endDate: CalendarDate;
   startAt: EpochMs;

@@ -1,6 +1,6 @@
 import type { DiaryEntry } from './diaryEntry';
 
-export type DiarySortKey = Pick<DiaryEntry, 'date' | 'createdAt'>;
+type DiarySortKey = Pick<DiaryEntry, 'date' | 'createdAt'>;
 
 /** Sorts the newest entry first: by `date`, then by `createdAt`. */
 export function compareDiaryEntries(first: DiarySortKey, second: DiarySortKey): number {

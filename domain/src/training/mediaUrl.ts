@@ -5,7 +5,7 @@ import { createIssueOptions } from '../common/validationCode';
 export const MAX_URL_LENGTH = 2000;
 
 /** `getExerciseMedia` serves `<key>.mp4` and `<key>.jpg` for each. */
-export const STARTER_EXERCISE_KEYS = [
+const STARTER_EXERCISE_KEYS = [
   'back-squat',
   'barbell-row',
   'bench-press',
