@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
-import { useCallableAction } from '@/hooks/useCallableAction';
+import { useProgrammeDeactivation } from '@/hooks/programmes/useProgrammeDeactivation';
 
 interface ProgrammeActionMenuProps {
   programme: Programme;
@@ -21,17 +21,7 @@ export function ProgrammeActionMenu({
   onCopy,
 }: ProgrammeActionMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { id, memberId, title, startDate, days } = programme;
-  const deactivation = useCallableAction('saveProgramme', {
-    input: { id, memberId, title, startDate, days, active: false },
-    confirmation: {
-      title: t('programmes.end.title', { title }),
-      message: t('programmes.end.message', { name: memberName }),
-      confirmLabel: t('programmes.end.action'),
-      isDestructive: true,
-    },
-    successTitle: t('programmes.end.success'),
-  });
+  const deactivation = useProgrammeDeactivation(programme, memberName);
   const endAction: MenuAction = {
     label: t('programmes.end.action'),
     icon: 'stop-circle-outline',
@@ -42,7 +32,7 @@ export function ProgrammeActionMenu({
   return (
     <ActionMenu
       label={t('programmes.editor.actions')}
-      title={title}
+      title={programme.title}
       isPending={deactivation.isPending}
       actions={[
         { label: t('programmes.details.heading'), icon: 'pencil-outline', onSelect: onEditDetails },

@@ -7,10 +7,11 @@ import { ExerciseThumbnail } from '@/app/screens/shared/exercises/ExerciseThumbn
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { ListItem } from '@/components/ListItem';
 import { SurfaceCard } from '@/components/SurfaceCard';
+import type { ItemPath } from '@/hooks/programmes/useItemField';
 import type { ProgrammeForm } from '@/hooks/programmes/useProgrammeForm';
 import { controlSize, spacingScale } from '@/theme';
 
-import { type ItemPath, ProgrammeItemFields } from './ProgrammeItemFields';
+import { ProgrammeItemFields } from './ProgrammeItemFields';
 
 interface ProgrammeItemCardProps {
   form: ProgrammeForm;
