@@ -10,15 +10,15 @@ interface ChartTooltipProps {
 }
 
 export function ChartTooltip({ bounds, caption, valueText }: ChartTooltipProps): ReactElement {
-  const centreX = bounds.x + bounds.width / 2;
-  const centreY = bounds.y + bounds.height / 2;
+  const centerX = bounds.x + bounds.width / 2;
+  const centerY = bounds.y + bounds.height / 2;
 
   return (
     <G>
       <Rect {...bounds} rx={cornerRadius.tile} fill={palette.floating} />
       <Text
-        x={centreX}
-        y={centreY - 6}
+        x={centerX}
+        y={centerY - 6}
         textAnchor="middle"
         fill={palette.textSecondary}
         fontFamily={fontFamily.bold}
@@ -27,8 +27,8 @@ export function ChartTooltip({ bounds, caption, valueText }: ChartTooltipProps):
         {caption}
       </Text>
       <Text
-        x={centreX}
-        y={centreY + 13}
+        x={centerX}
+        y={centerY + 13}
         textAnchor="middle"
         fill={palette.textPrimary}
         fontFamily={fontFamily.extraBold}

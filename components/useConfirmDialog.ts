@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { ConfirmationRequest } from './ConfirmDialog';
 
@@ -8,7 +8,7 @@ export type RequestConfirmation = (request: ConfirmationRequest) => Promise<bool
 export const DialogContext = createContext<RequestConfirmation | null>(null);
 
 export function useConfirmDialog(): RequestConfirmation {
-  const requestConfirmation = useContext(DialogContext);
+  const requestConfirmation = use(DialogContext);
   if (requestConfirmation === null) {
     throw new Error('useConfirmDialog was called outside a DialogProvider');
   }

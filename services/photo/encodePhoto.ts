@@ -11,7 +11,7 @@ const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0];
 
 export type DeleteFile = (uri: string) => void;
 
-function getCentredSquare({ width, height }: ImageRef): ActionCrop['crop'] {
+function getCenteredSquare({ width, height }: ImageRef): ActionCrop['crop'] {
   const size = Math.min(width, height);
   const originX = Math.floor((width - size) / 2);
   const originY = Math.floor((height - size) / 2);
@@ -24,7 +24,7 @@ async function renderSquareImage(uri: string): Promise<ImageRef> {
   try {
     // The picker's own dimensions can be 0, so they are read from the decoded image.
     const sourceImage = await context.renderAsync();
-    const cropArea = getCentredSquare(sourceImage);
+    const cropArea = getCenteredSquare(sourceImage);
     sourceImage.release();
     context.crop(cropArea).resize({ width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX });
     return await context.renderAsync();
