@@ -52,6 +52,12 @@ function getStringValues(checker: ts.TypeChecker, node: ts.Node): string[] {
   throw new Error(`${getLocation(node)}: ${node.getText()} must have a string literal type`);
 }
 
+/** A name of type `string` yields a placeholder, which matches no composite index. */
+function getCollectionNames(checker: ts.TypeChecker, node: ts.Node): string[] {
+  const isDynamic = checker.getTypeAtLocation(node) === checker.getStringType();
+  return isDynamic ? [`<${node.getText()}>`] : getStringValues(checker, node);
+}
+
 /** Evaluates a constant. Each `push` to it counts as optional, so it doubles the variants. */
 function evaluateVariable(checker: ts.TypeChecker, variable: ts.VariableDeclaration): Variants {
   const scope = ts.findAncestor(variable, ts.isBlock) ?? variable.getSourceFile();
@@ -73,7 +79,7 @@ function evaluateCall(checker: ts.TypeChecker, call: ts.CallExpression): Variant
       return evaluateNodes(checker, call.arguments);
     case 'collection':
     case 'getCollection':
-      return getStringValues(checker, call.arguments.at(-1)).map((name) => [
+      return getCollectionNames(checker, call.arguments.at(-1)).map((name) => [
         { type: 'collection', name },
       ]);
     case 'where':
