@@ -15,6 +15,7 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/v2/https';
 
+import { assertTokenNotRevoked } from './authAccounts';
 import type { Authorizer } from './authorization';
 import { createServerContext, type CallableContext } from './context';
 import { parseInput } from './parseInput';
@@ -58,6 +59,7 @@ export function defineCallable<Name extends CallableName, CallerType>(
     try {
       if (!request.auth) throw new RefusalError('unauthenticated', 'the request has no ID token');
       const context = createServerContext(getApp());
+      await assertTokenNotRevoked(context, request.auth.token);
       const caller = await authorizeCaller(context, request.auth.token);
       const input = parseInput(callableSchemas[name].input, request.data);
       return await handleRequest({ ...context, caller }, input);

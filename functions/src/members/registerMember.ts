@@ -5,25 +5,20 @@ import { getCalendarDate } from '@varco/domain/common/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { readCentre } from '../centres/readCentre';
+import { fetchEnabledAccount } from '../common/authAccounts';
 import { getCollection, type UserDocument } from '../common/collections';
 import type { CallableContext, SignedInCaller } from '../common/context';
-import { hasErrorCode } from '../common/hasErrorCode';
 import { RefusalError } from '../common/RefusalError';
+import { runTransaction } from '../common/runTransaction';
 import { generateRegistrationCode } from './registrationCode';
 
 type Context = CallableContext<SignedInCaller>;
 type Input = CallableInput<'registerMember'>;
 
-/** Asks Auth, because an ID token stays valid for an hour after its account is deleted. */
-async function fetchAccountEmail({ auth, caller }: Context): Promise<string> {
-  const account = await auth.getUser(caller.userId).catch((error: unknown) => {
-    if (hasErrorCode(error, 'auth/user-not-found')) return null;
-    throw error;
-  });
-  if (!account?.email || account.disabled) {
-    throw new RefusalError('unauthenticated', `userId=${caller.userId}: no enabled e-mail account`);
-  }
-  return account.email;
+async function fetchAccountEmail(context: Context): Promise<string> {
+  const { uid, email } = await fetchEnabledAccount(context, context.caller.userId);
+  if (!email) throw new RefusalError('unauthenticated', `userId=${uid}: no e-mail address`);
+  return email;
 }
 
 async function validateRegistration(
@@ -41,7 +36,7 @@ export async function handleRegisterMember(context: Context, input: Input): Prom
   const email = await fetchAccountEmail(context);
   await validateRegistration(context, input);
 
-  const { role, centreId } = await firestore.runTransaction(async (transaction) => {
+  const { role, centreId } = await runTransaction(context, async ({ transaction }) => {
     const userReference = getCollection(firestore, 'users').doc(caller.userId);
     const storedUser = (await transaction.get(userReference)).data();
     if (storedUser) return storedUser;
