@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { reconnectFirestore } from '@/api/firebaseClients';
 import type { RecordEntry } from '@/store/records/collectionState';
 import type { RecordCollection } from '@/store/records/recordCollection';
 import type { RecordsByType, RecordType } from '@/store/records/recordStore';
 
 import { useMemberRuntime } from '../useMemberRuntime';
+import { useServices } from '../useServices';
 
 export interface RecordsResult<Data> {
   /** The records on this phone, pending ones included. */
@@ -23,9 +25,10 @@ export interface RecordsResult<Data> {
 export function useRecords<Type extends RecordType>(
   type: Type,
 ): RecordsResult<RecordsByType[Type]> {
+  const { firebase } = useServices();
   const { recordStore, syncEngines } = useMemberRuntime();
   const collection: RecordCollection<RecordsByType[Type]> = recordStore.collections[type];
-  const { state: syncState, refreshRecords, refreshStaleRecords } = syncEngines[type];
+  const { state: syncState, refreshStaleRecords } = syncEngines[type];
   const entries = useStore(collection.state, collection.selectEntries);
   const hasFullHistory = useStore(
     collection.state,
@@ -36,6 +39,11 @@ export function useRecords<Type extends RecordType>(
   useEffect(() => {
     void refreshStaleRecords();
   }, [refreshStaleRecords]);
+
+  function refreshRecords(): Promise<void> {
+    if (error !== null) void reconnectFirestore(firebase);
+    return syncEngines[type].refreshRecords();
+  }
 
   const isLoading = !hasFullHistory && error === null;
   return { entries, hasFullHistory, isLoading, error, refreshRecords };
