@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { centreSchema } from '@varco/domain/accounts/centre';
+import { centreSchema, languageSchema } from '@varco/domain/accounts/centre';
 import { emailSchema } from '@varco/domain/common/fields';
 import { initializeApp } from 'firebase-admin/app';
 import { z } from 'zod';
@@ -8,7 +8,6 @@ import { z } from 'zod';
 import { createCentre } from '../src/centres/createCentre';
 import { createServerContext } from '../src/common/context';
 import { parseInput } from '../src/common/parseInput';
-import { starterLanguageSchema } from '../src/exercises/createStarterExercises';
 
 const USAGE = `Usage: npm run centre:create -- --project <id> --name <centre name> \\
          --timezone <IANA zone, such as Europe/Rome> --language <en|it> --staff-email <address>
@@ -21,7 +20,7 @@ const optionsSchema = z.object({
   project: z.string().trim().min(1),
   name: centreSchema.shape.name,
   timezone: centreSchema.shape.timezone,
-  language: starterLanguageSchema,
+  language: languageSchema,
   'staff-email': emailSchema,
 });
 

@@ -1,11 +1,13 @@
 import {
   DEFAULT_BOOKING_CANCEL_HOURS,
   DEFAULT_BOOKING_OPEN_DAYS,
+  type Language,
 } from '@varco/domain/accounts/centre';
 
 import { getCollection } from '../common/collections';
 import type { ServerContext } from '../common/context';
-import { createStarterExercises, type StarterLanguage } from '../exercises/createStarterExercises';
+import { runTransaction } from '../common/runTransaction';
+import { createStarterExercises } from '../exercises/createStarterExercises';
 import { ensureStaffAuthAccount, grantStaffRole } from '../staff/staffAccounts';
 
 interface CentreInput {
@@ -14,7 +16,7 @@ interface CentreInput {
   name: string;
   timezone: string;
   /** The language of the starter exercises' names and cues. */
-  language: StarterLanguage;
+  language: Language;
   staffEmail: string;
 }
 
@@ -42,7 +44,7 @@ export async function createCentre(
   try {
     await grantStaffRole(context, staffUserId, staffFields);
     // Written last, because members can register as soon as this document exists.
-    await firestore.runTransaction(async (transaction) => {
+    await runTransaction(context, async ({ transaction }) => {
       transaction.set(centres.doc(centreId), {
         name: input.name,
         timezone: input.timezone,
