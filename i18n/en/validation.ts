@@ -22,5 +22,6 @@ export const validation = {
   invalidTimezone: 'Choose a time zone, such as Europe/Rome.',
   invalidHttpsUrl: 'Enter a full link that starts with https://',
   tooManySets: 'A day can have at most {{limit, number}} sets.',
+  invalidCharacter: 'Remove the incomplete emoji or symbol.',
   invalidCardNumber: 'Enter the letters or digits on the card.',
 };

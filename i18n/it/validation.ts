@@ -23,5 +23,6 @@ export const validation: typeof source = {
   invalidTimezone: 'Scegli un fuso orario, ad esempio Europe/Rome.',
   invalidHttpsUrl: 'Inserisci un link completo che inizi con https://',
   tooManySets: 'Un giorno può avere al massimo {{limit, number}} serie.',
+  invalidCharacter: 'Rimuovi l’emoji o il simbolo incompleto.',
   invalidCardNumber: 'Inserisci le lettere o le cifre della tessera.',
 };

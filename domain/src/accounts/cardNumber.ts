@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { wellFormedTextCheck } from '../common/fields';
 import { createIssueOptions } from '../common/validationCode';
 
 export const MAX_CARD_NUMBER_LENGTH = 32;
@@ -14,4 +15,5 @@ export const cardNumberSchema = z
   .trim()
   .min(1)
   .max(MAX_CARD_NUMBER_LENGTH)
+  .check(wellFormedTextCheck)
   .refine((cardNumber) => /[a-z0-9]/i.test(cardNumber), createIssueOptions('invalidCardNumber'));

@@ -2,6 +2,7 @@
 export type ValidationCode =
   | 'invalidDate'
   | 'dateInFuture'
+  | 'invalidCharacter'
   | 'invalidTimezone'
   | 'invalidCardNumber'
   | 'invalidHttpsUrl'

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { documentIdSchema } from '../common/fields';
+import { documentIdSchema, scheduleYearCheck } from '../common/fields';
 import { bookingStateSchema } from './booking';
 import { lessonSchema, MAX_WEEK_COUNT } from './lesson';
 
 const { title, durationMin, room, instructor, capacity } = lessonSchema.shape;
 const editableFields = {
   title,
-  startAt: z.iso.datetime({ offset: true }),
+  startAt: z.iso.datetime({ offset: true }).check(scheduleYearCheck),
   durationMin,
   room,
   instructor,

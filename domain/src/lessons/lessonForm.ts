@@ -2,7 +2,12 @@ import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 import { addDays, DAYS_PER_WEEK, getCalendarDate, getInstant, HOUR_MS } from '../common/calendar';
-import { calendarDateSchema, type CalendarDate, type EpochMs } from '../common/fields';
+import {
+  calendarDateSchema,
+  scheduleYearCheck,
+  type CalendarDate,
+  type EpochMs,
+} from '../common/fields';
 import { createIntegerInputSchema } from '../common/numberInput';
 import { createIssueOptions } from '../common/validationCode';
 import { getLessonInterval, lessonSchema, type Lesson, type TimeInterval } from './lesson';
@@ -13,7 +18,7 @@ const DEFAULT_TIME = '09:00';
 const DEFAULT_DURATION_MIN = 60;
 
 const fieldsSchema = lessonSchema.pick({ title: true, room: true, instructor: true }).extend({
-  date: calendarDateSchema,
+  date: calendarDateSchema.check(scheduleYearCheck),
   time: z.iso.time({ precision: z.TimePrecision.Minute }),
   durationMin: createIntegerInputSchema(lessonSchema.shape.durationMin),
   capacity: createIntegerInputSchema(lessonSchema.shape.capacity),

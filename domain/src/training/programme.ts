@@ -4,6 +4,7 @@ import {
   calendarDateSchema,
   documentIdSchema,
   epochMsSchema,
+  scheduleYearCheck,
   shortTextSchema,
 } from '../common/fields';
 import { createIssueOptions } from '../common/validationCode';
@@ -47,7 +48,7 @@ export const programmeSchema = z.object({
   centreId: documentIdSchema,
   memberId: documentIdSchema,
   title: shortTextSchema,
-  startDate: calendarDateSchema,
+  startDate: calendarDateSchema.check(scheduleYearCheck),
   /** True for at most one programme of each member. */
   active: z.boolean(),
   days: z.array(programmeDaySchema).min(1).max(MAX_DAY_COUNT),

@@ -4,7 +4,6 @@ import { runWithCentreLock } from '../centres/runWithCentreLock';
 import { assertOverwritable, getCollection } from '../common/collections';
 import type { CallableContext } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
-import { isReaderDeleted } from './isReaderDeleted';
 
 type Input = CallableInput<'saveReader'>;
 
@@ -36,7 +35,9 @@ export async function handleSaveReader(
     const { firestore, transaction, caller } = context;
     const reference = getCollection(firestore, 'readers').doc(id);
     assertOverwritable(await transaction.get(reference), caller);
-    if (await isReaderDeleted(context, id)) {
+    // Another centre's tombstone counts too: a later deletion of this reader would overwrite it.
+    const tombstone = await transaction.get(getCollection(firestore, 'deletedReaders').doc(id));
+    if (tombstone.exists) {
       throw new RefusalError('notFound', `readerId=${id}: the reader has been deleted`);
     }
     await assertBleNameUnused(context, input);

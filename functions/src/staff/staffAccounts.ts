@@ -9,6 +9,8 @@ import { setDocument } from '../common/setDocument';
 
 const STAFF_USER_ID_PREFIX = 'staff-';
 const CENTRE_HASH_LENGTH = 16;
+/** Auth throws for a longer id, instead of reporting that it has no such account. */
+const MAX_USER_ID_LENGTH = 128;
 /** Adds one character of each class that a project's password policy can require. */
 const PASSWORD_SUFFIX = 'aA1!';
 
@@ -30,7 +32,7 @@ export function isStaffUserId(userId: string): boolean {
 }
 
 export function isCentreStaffUserId(userId: string, centreId: string): boolean {
-  return userId.startsWith(getUserIdPrefix(centreId));
+  return userId.length <= MAX_USER_ID_LENGTH && userId.startsWith(getUserIdPrefix(centreId));
 }
 
 /**
@@ -41,15 +43,14 @@ export async function ensureStaffAuthAccount(
   { auth }: ServerContext,
   { centreId, email }: StaffAccountFields,
 ): Promise<string> {
-  const userIdPrefix = getUserIdPrefix(centreId);
   const password = `${generateToken()}${PASSWORD_SUFFIX}`;
   const account = await auth
-    .createUser({ uid: `${userIdPrefix}${randomUUID()}`, email, password })
+    .createUser({ uid: `${getUserIdPrefix(centreId)}${randomUUID()}`, email, password })
     .catch((error: unknown) => {
       if (hasErrorCode(error, 'auth/email-already-exists')) return auth.getUserByEmail(email);
       throw error;
     });
-  if (!account.uid.startsWith(userIdPrefix)) {
+  if (!isCentreStaffUserId(account.uid, centreId)) {
     throw new RefusalError('emailInUse', `email=${email}: belongs to another account`);
   }
   return account.uid;
