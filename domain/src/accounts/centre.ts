@@ -7,7 +7,7 @@ import { createIssueOptions } from '../common/validationCode';
 export const DEFAULT_BOOKING_CANCEL_HOURS = 2;
 export const DEFAULT_BOOKING_OPEN_DAYS = 7;
 
-const languageSchema = z.enum(['en', 'it']);
+export const languageSchema = z.enum(['en', 'it']);
 export type Language = z.infer<typeof languageSchema>;
 
 const timezoneSchema = z
