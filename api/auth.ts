@@ -1,5 +1,6 @@
 import type { Account } from '@varco/domain/accounts/session';
 import type { User } from '@varco/domain/accounts/user';
+import type { EpochMs } from '@varco/domain/common/fields';
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
@@ -102,4 +103,11 @@ export async function hasUserClaims(firebase: FirebaseClients, user: User): Prom
 /** Custom claims reach the phone only with a new ID token. */
 export async function refreshClaims(firebase: FirebaseClients): Promise<void> {
   await awaitResponse(requireAuthUser(firebase).getIdToken(true));
+}
+
+/** A lower bound of the server's time: the SDK exposes no read time, and a phone's clock can be wrong. */
+export async function fetchTokenIssueTime(firebase: FirebaseClients): Promise<EpochMs> {
+  await firebase.auth.authStateReady();
+  const { issuedAtTime } = await requireAuthUser(firebase).getIdTokenResult();
+  return Date.parse(issuedAtTime);
 }

@@ -16,6 +16,7 @@ import { awaitResponse } from './awaitResponse';
 import { fetchDocuments, parseDocuments, type PageCursor } from './documents';
 import type { FirebaseClients } from './firebaseClients';
 import { createMemberLoader } from './memberLoader';
+import { mapData } from './observableOperators';
 import { observeDocuments, type Observable } from './observables';
 
 export const PROGRAMME_PAGE_SIZE = 20;
@@ -65,9 +66,10 @@ export function observeActiveProgramme(
   memberId: string,
 ): Observable<Programme | null> {
   const activeQuery = buildActiveProgrammeQuery(firebase, centreId, memberId);
-  const startListener = observeDocuments(activeQuery, programmeSchema);
-  return ({ onData, onError }) =>
-    startListener({ onData: ([programme]) => onData(programme ?? null), onError });
+  return mapData(
+    observeDocuments(activeQuery, programmeSchema),
+    ([programme]) => programme ?? null,
+  );
 }
 
 export async function fetchActiveProgramme(

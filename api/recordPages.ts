@@ -1,4 +1,3 @@
-import type { EpochMs } from '@varco/domain/common/fields';
 import {
   getOverlapCursor,
   syncCursorSchema,
@@ -19,8 +18,8 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
+import { fetchTokenIssueTime } from './auth';
 import { awaitResponse } from './awaitResponse';
-import { BackendError } from './BackendError';
 import { parseDocuments } from './documents';
 import type { FirebaseClients } from './firebaseClients';
 
@@ -31,14 +30,6 @@ interface RecordPageRequest<Data> {
   schema: z.ZodType<Data>;
   memberId: string;
   cursor: SyncCursor | null;
-}
-
-/** A lower bound of the server's time: the SDK exposes no read time, and a phone's clock can be wrong. */
-async function fetchTokenIssueTime({ auth }: FirebaseClients): Promise<EpochMs> {
-  await auth.authStateReady();
-  if (!auth.currentUser) throw new BackendError('unauthenticated', 'auth.currentUser is null');
-  const { issuedAtTime } = await auth.currentUser.getIdTokenResult();
-  return Date.parse(issuedAtTime);
 }
 
 function createStartConstraints(cursor: SyncCursor | null): QueryConstraint[] {

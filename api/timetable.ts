@@ -1,26 +1,19 @@
 import type { CallableInput } from '@varco/domain/callables';
 import { lessonSchema, type Lesson, type TimeInterval } from '@varco/domain/lessons/lesson';
 import type { LessonDraft } from '@varco/domain/lessons/lessonForm';
-import { collection, query, Timestamp, where } from 'firebase/firestore';
 
 import { callFunction } from './callFunction';
 import { fetchDocuments } from './documents';
 import type { FirebaseClients } from './firebaseClients';
+import { buildLessonRangeQuery } from './lessons';
 
 /** Returns the lessons that start in any of `ranges`, and reads none between the ranges. */
 export async function fetchLessonsInRanges(
-  { firestore }: FirebaseClients,
+  firebase: FirebaseClients,
   centreId: string,
   ranges: readonly TimeInterval[],
 ): Promise<Lesson[]> {
-  const queries = ranges.map(({ startAt, endAt }) =>
-    query(
-      collection(firestore, 'lessons'),
-      where('centreId', '==', centreId),
-      where('startAt', '>=', Timestamp.fromMillis(startAt)),
-      where('startAt', '<', Timestamp.fromMillis(endAt)),
-    ),
-  );
+  const queries = ranges.map((range) => buildLessonRangeQuery(firebase, centreId, range));
   const results = await Promise.all(
     queries.map((rangeQuery) => fetchDocuments(rangeQuery, lessonSchema)),
   );
