@@ -11,8 +11,17 @@ const HERMES_RESTRICTIONS = [
     message: 'Hermes has no toSorted. Use [...items].sort().',
   },
   {
-    selector: 'MemberExpression[property.name="RelativeTimeFormat"]',
-    message: 'Hermes has no Intl.RelativeTimeFormat.',
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+    message: "Hermes's only Intl constructors are Collator, DateTimeFormat and NumberFormat.",
+  },
+  {
+    selector: 'MemberExpression[property.name=/^formatRange(ToParts)?$/]',
+    message: "Hermes's Intl formatters have no formatRange.",
+  },
+  {
+    selector: 'Property[key.name=/^(signDisplay|notation|compactDisplay)$/]',
+    message: 'Hermes does not support this Intl.NumberFormat option on iOS.',
   },
 ];
 

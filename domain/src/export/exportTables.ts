@@ -49,7 +49,7 @@ export function listDiaryRows(
 
 export function listMeasurementRows(measurements: Measurement[]): ExportCell[][] {
   return [...measurements]
-    .sort((first, second) => first.date.localeCompare(second.date))
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
     .map((measurement) => EXPORT_COLUMNS.measurements.map((column) => measurement[column]));
 }
 

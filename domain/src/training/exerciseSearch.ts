@@ -11,11 +11,13 @@ export interface ExerciseCriteria {
 /** Returns the matches, sorted by name. Each word of `searchText` may be anywhere in the name. */
 export function searchExercises(exercises: Exercise[], criteria: ExerciseCriteria): Exercise[] {
   const searchWords = splitSearchWords(criteria.searchText);
+  // Hermes constructs a native collator on each `localeCompare`, and this runs on each keystroke.
+  const collator = new Intl.Collator();
   return exercises
     .filter(({ isArchived }) => isArchived === criteria.isArchived)
     .filter(
       ({ muscleGroup }) => criteria.muscleGroup === null || muscleGroup === criteria.muscleGroup,
     )
     .filter(({ name }) => searchWords.every((word) => normalizeSearchText(name).includes(word)))
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => collator.compare(left.name, right.name));
 }
