@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { palette, type PaletteColor, textStyles, type TextVariant } from '@/theme';
+import { MAX_TEXT_SCALE, palette, type PaletteColor, textStyles, type TextVariant } from '@/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,6 +21,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         textStyles[variant],
         { color: palette[color] },

@@ -110,3 +110,13 @@ it('keeps showing a toast that was raised while it closed', async () => {
   expect(screen.queryByText(TITLE)).toBeNull();
   expect(screen.getByRole('alert')).toHaveTextContent(/Saved/);
 });
+
+it('removes an open dialog before it leaves the screen', async () => {
+  renderComponent(<MeasurementSheet isDirty />);
+  await pressButton('Close');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

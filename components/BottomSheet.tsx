@@ -39,7 +39,8 @@ export function BottomSheet({
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.root, !isVisible && styles.closing]}>
-        <DialogProvider>
+        {/* With a dialog still presented, iOS would dismiss it instead of the sheet. */}
+        <DialogProvider isSuspended={!isVisible}>
           <SheetPanel ref={panel} progress={progress} {...contentProps} />
         </DialogProvider>
         {isVisible && <SheetToastHost />}

@@ -49,7 +49,12 @@ export function ConfirmDialog({
       aria-label={title}
       onRequestClose={handleCancel}
     >
-      <View style={styles.container} onAccessibilityEscape={handleCancel}>
+      <View
+        // A flattened view would not receive VoiceOver's escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={handleCancel}
+        style={styles.container}
+      >
         <ModalBackdrop opacity={progress} onPress={handleCancel} />
         <Animated.View
           testID="confirm-dialog"

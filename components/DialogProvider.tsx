@@ -5,11 +5,13 @@ import { type ConfirmationRequest, ConfirmDialog } from './ConfirmDialog';
 import { DialogContext, type RequestConfirmation } from './useConfirmDialog';
 
 interface DialogProviderProps {
+  /** Hides the dialog, if one is open. */
+  isSuspended?: boolean;
   children: ReactNode;
 }
 
 /** Shows one dialog at a time. A request that is replaced or unmounted resolves to false. */
-export function DialogProvider({ children }: DialogProviderProps): ReactElement {
+export function DialogProvider({ isSuspended, children }: DialogProviderProps): ReactElement {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const resolveRequest = useRef<(isConfirmed: boolean) => void>(undefined);
 
@@ -32,7 +34,7 @@ export function DialogProvider({ children }: DialogProviderProps): ReactElement 
   return (
     <DialogContext value={requestConfirmation}>
       {children}
-      {request && <ConfirmDialog {...request} onAnswer={handleAnswer} />}
+      {request && !isSuspended && <ConfirmDialog {...request} onAnswer={handleAnswer} />}
     </DialogContext>
   );
 }

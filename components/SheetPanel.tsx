@@ -62,6 +62,8 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={requestClose}
       style={styles.container}
     >

@@ -24,3 +24,15 @@ it('announces its error to screen readers', () => {
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name');
 });
+
+it.each([
+  ['next', 'Avanti'],
+  [undefined, 'Fine'],
+])("translates the iOS number pad's button for returnKeyType %s", (returnKeyType, expected) => {
+  renderComponent(
+    <TextField label="Peso" inputMode="decimal" returnKeyType={returnKeyType} />,
+    'it-IT',
+  );
+
+  expect(screen.getByLabelText('Peso')).toHaveProp('inputAccessoryViewButtonLabel', expected);
+});

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { palette, spacingScale, textStyles } from '@/theme';
+import { MAX_TEXT_SCALE, palette, spacingScale, textStyles } from '@/theme';
 
 import { AppText } from './AppText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string;
+  /** The initial height of a `multiline` field, which grows with its text. */
+  minLineCount?: number;
   /** An `IconButton` at the end of the field. `secureTextEntry` puts the reveal button there. */
   trailingButton?: ReactNode;
   ref?: Ref<TextInput>;
@@ -23,6 +25,7 @@ export function TextField({
   isInvalid,
   style,
   unit,
+  minLineCount = 4,
   trailingButton,
   secureTextEntry,
   onFocus,
@@ -32,6 +35,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const minHeight = minLineCount * textStyles.body.lineHeight + 2 * spacingScale.md;
 
   const button = secureTextEntry ? (
     <IconButton
@@ -50,6 +54,13 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? unit}
         keyboardAppearance="dark"
+        // An iOS number pad has no return key. The button that replaces it is English by default.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+        )}
+        // iOS scrolls a multiline field clear of the keyboard only if the field itself cannot scroll.
+        scrollEnabled={!inputProps.multiline}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={palette.textMuted}
         selectionColor={palette.accent}
         secureTextEntry={secureTextEntry && !isRevealed}
@@ -61,7 +72,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
         {...inputProps}
       />
       {unit ? <AppText color="textMuted">{unit}</AppText> : null}
@@ -85,6 +96,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   button: { marginEnd: -spacingScale.sm },
 });

@@ -7,6 +7,9 @@ export const fontFamily = {
   extraBold: 'Manrope_800ExtraBold',
 } as const;
 
+/** Android's largest setting. iOS goes up to 3.6, at which a screen's fixed header would fill it. */
+export const MAX_TEXT_SCALE = 2;
+
 export const textStyles = {
   display: { fontFamily: fontFamily.extraBold, fontSize: 34, lineHeight: 42, letterSpacing: -0.7 },
   title: { fontFamily: fontFamily.extraBold, fontSize: 28, lineHeight: 37, letterSpacing: -0.5 },

@@ -48,6 +48,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
+            // The label does not scale, so with large text iOS magnifies it on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             onPress={handlePress}
             style={styles.tab}
           >

@@ -36,7 +36,6 @@ export function BirthDateField({ value, onChange, error, ref }: BirthDateFieldPr
   function handleChangeText(name: keyof BirthDateParts, index: number, text: string): void {
     onChange({ ...value, [name]: text });
     if (!isBirthDatePartComplete(name, text)) return;
-    // The iOS number pad has no return key with which to dismiss it.
     if (name === 'year') Keyboard.dismiss();
     else focusInput(index + 1);
   }
@@ -57,6 +56,8 @@ export function BirthDateField({ value, onChange, error, ref }: BirthDateFieldPr
             isInvalid={error !== undefined}
             accessibilityHint={error}
             inputMode="numeric"
+            returnKeyType={name === 'year' ? 'done' : 'next'}
+            submitBehavior={name === 'year' ? 'blurAndSubmit' : 'submit'}
             autoComplete={`birthdate-${name}`}
             maxLength={maxLength}
             selectTextOnFocus

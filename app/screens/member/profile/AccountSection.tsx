@@ -39,7 +39,8 @@ export function AccountSection(): ReactElement {
         isVisible={isExportVisible}
         onClose={() => setIsExportVisible(false)}
       >
-        <ExportOptions />
+        {/* The key abandons an export on closing: iOS cannot dismiss a sheet under the share sheet. */}
+        <ExportOptions key={String(isExportVisible)} />
       </BottomSheet>
       <PasswordPromptSheet {...passwordPrompt} />
     </>

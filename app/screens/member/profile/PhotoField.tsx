@@ -20,9 +20,11 @@ const SOURCE_BUTTONS = [
 
 interface PhotoFieldProps {
   control: Control<ProfileFormValues>;
+  /** A save closes the sheet, which iOS cannot dismiss while the picker is presented over it. */
+  isSaving: boolean;
 }
 
-export function PhotoField({ control }: PhotoFieldProps): ReactElement {
+export function PhotoField({ control, isSaving }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useMemberSession();
   const { value: photoUrl, onChange } = useController({ control, name: 'photoUrl' }).field;
@@ -46,7 +48,7 @@ export function PhotoField({ control }: PhotoFieldProps): ReactElement {
                 size="compact"
                 icon={icon}
                 label={t(`profile.photo.${source}`)}
-                isDisabled={isSelecting}
+                isDisabled={isSelecting || isSaving}
                 onPress={() => selectPhoto(source)}
               />
             ))}

@@ -24,7 +24,7 @@ export function ProfileEditSheet({ isVisible, onClose }: ProfileEditSheetProps):
       isDirty={form.formState.isDirty}
       onClose={onClose}
     >
-      <PhotoField control={form.control} />
+      <PhotoField control={form.control} isSaving={submission.isSubmitting} />
       <FormTextField
         control={form.control}
         name="name"

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { PeriodBarChart } from '@/components/PeriodBarChart';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacingScale } from '@/theme';
 
@@ -18,10 +19,31 @@ interface WeeklyChartProps {
   points: SeriesPoint[];
 }
 
+interface SelectedWeekProps {
+  metric: WeeklyMetric;
+  point: SeriesPoint;
+}
+
+function SelectedWeek({ metric, point }: SelectedWeekProps): ReactElement {
+  const { t } = useTranslation();
+  const valueText = t(`progress.weekly.${metric}.value`, { count: Math.round(point.value) });
+  const weekText = useFormatter().formatWeek(point.date);
+  useAnnouncement(`${valueText}, ${weekText}`);
+
+  return (
+    <View accessible style={styles.selection}>
+      <AppText variant="headline">{valueText}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {weekText}
+      </AppText>
+    </View>
+  );
+}
+
 /** The bars of a year are narrower than a finger, so buttons also step through the weeks. */
 export function WeeklyChart({ metric, points }: WeeklyChartProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatWeek } = useFormatter();
+  const { formatDate, formatNumber } = useFormatter();
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
   const selectedPoint = points.find(({ date }) => date === selectedDate) ?? points.at(-1);
   if (!selectedPoint) return null;
@@ -39,14 +61,7 @@ export function WeeklyChart({ metric, points }: WeeklyChartProps): ReactElement 
   return (
     <>
       <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.selection}>
-          <AppText variant="headline">
-            {t(`progress.weekly.${metric}.value`, { count: Math.round(selectedPoint.value) })}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatWeek(selectedPoint.date)}
-          </AppText>
-        </View>
+        <SelectedWeek metric={metric} point={selectedPoint} />
         <IconButton
           icon="chevron-left"
           label={t('progress.weekly.previousWeek')}

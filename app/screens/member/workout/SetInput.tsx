@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { controlSize, cornerRadius, palette, textStyles } from '@/theme';
@@ -18,6 +19,7 @@ export function SetInput({
   style,
   ...inputProps
 }: SetInputProps): ReactElement {
+  const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -31,6 +33,7 @@ export function SetInput({
       accessibilityHint={error}
       selectTextOnFocus
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
       placeholderTextColor={palette.textMuted}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { TextLink } from '@/components/TextLink';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { WeekSelection } from '@/hooks/lessons/useWeekSelection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { controlSize, spacingScale } from '@/theme';
@@ -21,12 +22,14 @@ export function WeekTitleBar({ title, selection, actions }: WeekTitleBarProps): 
   const { t } = useTranslation();
   const { formatWeek } = useFormatter();
   const { today, selectedDate, weekStart, selectDate, shiftWeek } = selection;
+  const weekText = formatWeek(weekStart);
+  useAnnouncement(weekText);
 
   return (
     <View>
       <View style={styles.weekRow}>
-        <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.week}>
-          {formatWeek(weekStart)}
+        <AppText variant="caption" color="textSecondary" style={styles.week}>
+          {weekText}
         </AppText>
         {selectedDate !== today && (
           <TextLink label={t('common.today')} onPress={() => selectDate(today)} />

@@ -46,7 +46,7 @@ export function ExerciseEditorScreen({
         label={t('exercises.fields.cues')}
         placeholder={t('exercises.fields.cuesPlaceholder')}
         multiline
-        numberOfLines={7}
+        minLineCount={7}
       />
       <VideoUrlField form={form} editedExercise={exercise} />
       {exercise && <ArchiveButton exercise={exercise} />}
