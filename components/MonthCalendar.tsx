@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
-import { palette, spacingScale } from '@/theme';
+import { controlSize, palette, spacingScale } from '@/theme';
 
 import { CalendarDay, type DayMarking } from './CalendarDay';
 import { CalendarMonthHeader } from './CalendarMonthHeader';
 import { SurfaceCard } from './SurfaceCard';
 
 const MONDAY_INDEX = 1;
+/** Seven touch targets and the border. On a 320 pt phone this extends into the screen's padding. */
+const MIN_CARD_WIDTH = 7 * controlSize.touchTarget + 2;
 const CALENDAR_THEME: CalendarProps['theme'] = {
   calendarBackground: palette.card,
   weekVerticalMargin: 0,
@@ -104,6 +106,11 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacingScale.xs, paddingBottom: spacingScale.sm },
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: MIN_CARD_WIDTH,
+    paddingBottom: spacingScale.sm,
+  },
   grid: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -16,15 +16,30 @@ const FILL_OPACITY = 0.1;
 export interface NoticeBannerProps {
   tone: FeedbackTone;
   message: string;
+  /** A substring of `message` to set in bold. */
+  emphasis?: string;
   icon?: IconName;
   action?: TextLinkProps;
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
+function renderMessage(message: string, emphasis: string | undefined): ReactNode {
+  if (!emphasis) return message;
+  const startIndex = message.indexOf(emphasis);
+  return (
+    <>
+      {message.slice(0, startIndex)}
+      <AppText variant="label">{emphasis}</AppText>
+      {message.slice(startIndex + emphasis.length)}
+    </>
+  );
+}
+
 export function NoticeBanner({
   tone,
   message,
+  emphasis,
   icon = FEEDBACK_ICONS[tone],
   action,
   onDismiss,
@@ -41,7 +56,7 @@ export function NoticeBanner({
     <View style={[styles.banner, toneStyle, onDismiss && styles.dismissible, style]}>
       <Icon name={icon} color={tone} />
       <AppText role="alert" variant="caption" style={styles.message}>
-        {message}
+        {renderMessage(message, emphasis)}
       </AppText>
       {action && <TextLink color={tone} {...action} />}
       {onDismiss && (

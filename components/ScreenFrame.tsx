@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, spacingScale } from '@/theme';
 
-import { useBottomInset } from './useBottomInset';
+import { ScreenFooter } from './ScreenFooter';
 
 export interface ScreenSlots {
   /** Fixed above the content: a `ScreenTitleBar`, then any search field or filter. */
@@ -27,7 +27,6 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
 
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so it needs padding too.
@@ -36,11 +35,7 @@ export function ScreenFrame({
       <View style={[styles.safeArea, { marginTop: top, marginLeft: left, marginRight: right }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {children}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacingScale.md }]}>
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -53,13 +48,5 @@ const styles = StyleSheet.create({
     gap: spacingScale.md,
     paddingHorizontal: spacingScale.lg,
     paddingVertical: spacingScale.md,
-  },
-  footer: {
-    gap: spacingScale.md,
-    paddingHorizontal: spacingScale.lg,
-    paddingTop: spacingScale.md,
-    borderTopWidth: 1,
-    borderTopColor: palette.border,
-    backgroundColor: palette.card,
   },
 });

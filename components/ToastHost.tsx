@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -22,21 +23,42 @@ const TOAST_CONFIG: ToastConfig = {
   empty: () => null,
 };
 
-type ToastHostProps = Pick<ToastProps, 'position' | 'onShow' | 'onHide'>;
+interface ToastHostProps extends Pick<ToastProps, 'position' | 'onShow' | 'onHide'> {
+  footerHeight?: number;
+}
 
-export function ToastHost({ position = 'bottom', ...handlers }: ToastHostProps): ReactElement {
+export function ToastHost({
+  position = 'bottom',
+  footerHeight = 0,
+  ...handlers
+}: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const tabBarHeight = insets.bottom + controlSize.tabBar;
 
   return (
-    <Toast
-      type="empty"
-      config={TOAST_CONFIG}
-      position={position}
-      topOffset={insets.top + spacingScale.md}
-      bottomOffset={insets.bottom + controlSize.tabBar + spacingScale.md}
-      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
-      {...handlers}
-    />
+    // The library reads `bottomOffset` once per toast, but a toast can outlive its screen's footer.
+    <View style={[styles.area, { bottom: Math.max(0, footerHeight - tabBarHeight) }]}>
+      <Toast
+        type="empty"
+        config={TOAST_CONFIG}
+        position={position}
+        topOffset={insets.top + spacingScale.md}
+        bottomOffset={tabBarHeight + spacingScale.md}
+        animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
+        {...handlers}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});

@@ -14,6 +14,8 @@ interface RootToastHostControl {
   suspendRootHost: () => void;
   /** `visibleToast` is the toast that the closing sheet was showing. */
   resumeRootHost: (visibleToast: ToastShowParams | undefined) => void;
+  /** `height` includes the safe-area inset, and is 0 when the focused screen has no footer. */
+  setFooterHeight: (height: number) => void;
 }
 
 export const RootToastHostContext = createContext<RootToastHostControl | null>(null);
@@ -28,6 +30,7 @@ interface ToastProviderProps {
  */
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [sheetCount, setSheetCount] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [transferredToast, setTransferredToast] = useState<ToastShowParams>();
 
   const control = useMemo<RootToastHostControl>(
@@ -37,6 +40,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
         setSheetCount((count) => count - 1);
         setTransferredToast(visibleToast);
       },
+      setFooterHeight,
     }),
     [],
   );
@@ -48,7 +52,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   return (
     <RootToastHostContext value={control}>
       {children}
-      {sheetCount === 0 && <ToastHost />}
+      {sheetCount === 0 && <ToastHost footerHeight={footerHeight} />}
     </RootToastHostContext>
   );
 }

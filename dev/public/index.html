@@ -34,11 +34,6 @@
         padding-bottom: 34px !important;
       }
 
-      /* react-native-web ignores `thumbColor` while a Switch is on; a phone does not. */
-      div:has(+ input[role='switch']) {
-        background-color: #f7f8fa !important;
-      }
-
       @media (min-width: 600px) {
         html {
           display: grid;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
-import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { EmptyView } from '@/components/EmptyView';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { LoadingPlaceholder } from '@/components/LoadingPlaceholder';
@@ -35,7 +35,7 @@ export function ExerciseDetailScreen({
         <ScreenTitleBar title={t('exercises.detail.title')} onBack={() => navigation.goBack()} />
       }
     >
-      <QueryErrorBanner error={error} onRetry={retryQuery} />
+      {error !== null && <LoadFailureView error={error} onRetry={retryQuery} />}
       {isLoading && (
         <>
           <LoadingPlaceholder height={260} borderRadius={cornerRadius.card} />

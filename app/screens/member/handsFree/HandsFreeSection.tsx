@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { SectionTitle } from '@/components/SectionTitle';
+import { ToggleSwitch } from '@/components/ToggleSwitch';
 import { useHandsFreeOptions } from '@/hooks/headset/useHandsFreeOptions';
 import { useVoiceLocale } from '@/hooks/voice/useVoiceLocale';
-import { palette, spacingScale } from '@/theme';
 
 import { MicrophoneDeniedBanner } from './MicrophoneDeniedBanner';
-
-const TRACK_COLORS = { false: palette.borderStrong, true: palette.accent };
 
 export function HandsFreeSection(): ReactElement {
   const { t } = useTranslation();
@@ -32,13 +29,10 @@ export function HandsFreeSection(): ReactElement {
           subtitle={t('voice.commandHint', examplePhrases)}
           leading={<IconTile icon={isMicrophoneDenied ? 'microphone-off' : 'microphone'} />}
           trailing={
-            <Switch
-              aria-label={t('headset.voice.title')}
+            <ToggleSwitch
+              label={t('headset.voice.title')}
               value={isVoiceEnabled}
               onValueChange={setVoiceEnabled}
-              trackColor={TRACK_COLORS}
-              thumbColor={palette.textPrimary}
-              hitSlop={spacingScale.md}
             />
           }
         />

@@ -27,6 +27,7 @@ export function LessonNotices({ bookings }: LessonNoticesProps): ReactElement {
             dateTime: formatDateTime(startAt),
             previousDateTime: formatDateTime(previousStartAt),
           })}
+          emphasis={title}
           onDismiss={() => dismissNotice(id)}
         />
       ))}

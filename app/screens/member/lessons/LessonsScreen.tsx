@@ -16,6 +16,7 @@ import { spacingScale } from '@/theme';
 import { DayStrip } from '../../shared/lessons/DayStrip';
 import { LessonListPlaceholder } from '../../shared/lessons/LessonListPlaceholder';
 import { WeekTitleBar } from '../../shared/lessons/WeekTitleBar';
+import { LoadFailureView } from '../../shared/LoadFailureView';
 import { QueryErrorBanner } from '../../shared/QueryErrorBanner';
 import { LessonNotices } from './LessonNotices';
 import { LessonsEmptyView } from './LessonsEmptyView';
@@ -55,8 +56,13 @@ export function LessonsScreen({
     );
   }
 
-  function renderEmptyState(): ReactElement | null {
-    if (!entries) return error === null ? <LessonListPlaceholder /> : null;
+  function renderEmptyState(): ReactElement {
+    if (!entries)
+      return error === null ? (
+        <LessonListPlaceholder />
+      ) : (
+        <LoadFailureView error={error} onRetry={retryQuery} />
+      );
     return (
       <LessonsEmptyView
         isWeekEmpty={entries.length === 0}
@@ -88,7 +94,7 @@ export function LessonsScreen({
           {!isBookingList && (
             <DayStrip selection={selection} bookedDates={bookedEntries.map(({ date }) => date)} />
           )}
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {entries && <QueryErrorBanner error={error} onRetry={retryQuery} />}
           <LessonNotices bookings={currentBookings} />
         </View>
       }

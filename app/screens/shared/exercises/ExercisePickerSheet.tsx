@@ -9,7 +9,6 @@ import { Icon } from '@/components/Icon';
 import { useExerciseSearch } from '@/hooks/exercises/useExerciseSearch';
 import { spacingScale } from '@/theme';
 
-import { QueryErrorBanner } from '../QueryErrorBanner';
 import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseResultList } from './ExerciseResultList';
 
@@ -32,9 +31,6 @@ function ExercisePicker({ onSelect }: ExercisePickerProps): ReactElement {
     <>
       <View style={styles.header}>
         <ExerciseFilters search={search} />
-        {search.data === undefined && (
-          <QueryErrorBanner error={search.error} onRetry={search.retryQuery} />
-        )}
       </View>
       <ExerciseResultList
         search={search}

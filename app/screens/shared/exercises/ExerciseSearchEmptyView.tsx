@@ -5,21 +5,24 @@ import { EmptyView } from '@/components/EmptyView';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import type { ExerciseSearch } from '@/hooks/exercises/useExerciseSearch';
 
+import { LoadFailureView } from '../LoadFailureView';
+
 export interface ExerciseSearchEmptyViewProps {
   search: ExerciseSearch;
   /** Shown when the list is empty without any filter. */
   emptyView: ReactElement;
 }
 
-/** Renders nothing after a failed load, which must not look like an empty library. */
 export function ExerciseSearchEmptyView({
   search,
   emptyView,
-}: ExerciseSearchEmptyViewProps): ReactElement | null {
+}: ExerciseSearchEmptyViewProps): ReactElement {
   const { t } = useTranslation();
 
   if (search.isLoading) return <ListPlaceholder rowCount={6} />;
-  if (search.data === undefined) return null;
+  if (search.data === undefined) {
+    return <LoadFailureView error={search.error} onRetry={search.retryQuery} />;
+  }
   if (!search.hasFilters) return emptyView;
   return (
     <EmptyView

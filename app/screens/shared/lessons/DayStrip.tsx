@@ -40,5 +40,5 @@ export function DayStrip({ selection, bookedDates = [] }: DayStripProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: -DAY_TAB_INSET },
+  strip: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -DAY_TAB_INSET },
 });

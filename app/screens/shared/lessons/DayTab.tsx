@@ -7,7 +7,7 @@ import { AccentGradient } from '@/components/AccentGradient';
 import { AppText } from '@/components/AppText';
 import { FeedbackPressable } from '@/components/FeedbackPressable';
 import { useFormatter } from '@/hooks/useFormatter';
-import { cornerRadius, palette, spacingScale } from '@/theme';
+import { controlSize, cornerRadius, palette, spacingScale } from '@/theme';
 
 /** Half the gap between two tiles. It is padding, so that it belongs to the touch target. */
 export const DAY_TAB_INSET = 3;
@@ -68,7 +68,8 @@ export function DayTab({
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, paddingHorizontal: DAY_TAB_INSET },
+  // On a 320 pt phone, `minWidth` extends the strip into the screen's padding.
+  tab: { flex: 1, minWidth: controlSize.touchTarget, paddingHorizontal: DAY_TAB_INSET },
   tile: {
     alignItems: 'center',
     paddingVertical: spacingScale.sm,

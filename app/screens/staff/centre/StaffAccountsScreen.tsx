@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -35,7 +36,7 @@ export function StaffAccountsScreen({ navigation }: ScreenProps<'StaffAccounts'>
               />
             }
           />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {accounts.length > 0 && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
       data={accounts}
@@ -44,7 +45,13 @@ export function StaffAccountsScreen({ navigation }: ScreenProps<'StaffAccounts'>
           <StaffAccountItem account={account} />
         </ListGroupCell>
       )}
-      ListEmptyComponent={isLoading ? <ListPlaceholder leadingShape="circle" /> : null}
+      ListEmptyComponent={
+        isLoading ? (
+          <ListPlaceholder leadingShape="circle" />
+        ) : (
+          <LoadFailureView error={error} onRetry={retryQuery} />
+        )
+      }
       ListFooterComponent={
         <AppText variant="caption" color="textMuted" style={styles.hint}>
           {t('centre.staff.accessHint')}

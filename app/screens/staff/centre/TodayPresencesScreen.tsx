@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { ListGroupCell } from '@/components/ListGroupCell';
@@ -26,6 +27,19 @@ export function TodayPresencesScreen({ navigation }: ScreenProps<'TodayPresences
   const { rows, isEmpty, isLoading, error, loadNextPage, retryQuery } =
     useTodayPresences(FIRST_PAGE_SIZE);
 
+  function renderEmptyList(): ReactElement | null {
+    if (isEmpty) {
+      return (
+        <EmptyView
+          icon="door"
+          title={t('centre.presences.emptyTitle')}
+          message={t('centre.presences.emptyMessage')}
+        />
+      );
+    }
+    return error === null ? null : <LoadFailureView error={error} onRetry={retryQuery} />;
+  }
+
   return (
     <ListScreen
       testID="today-presences"
@@ -45,7 +59,7 @@ export function TodayPresencesScreen({ navigation }: ScreenProps<'TodayPresences
               )
             }
           />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {(isEmpty || rows.length > 0) && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
       data={rows}
@@ -56,15 +70,7 @@ export function TodayPresencesScreen({ navigation }: ScreenProps<'TodayPresences
         </ListGroupCell>
       )}
       onEndReached={loadNextPage}
-      ListEmptyComponent={
-        isEmpty ? (
-          <EmptyView
-            icon="door"
-            title={t('centre.presences.emptyTitle')}
-            message={t('centre.presences.emptyMessage')}
-          />
-        ) : null
-      }
+      ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={isLoading ? <ListPlaceholder leadingShape="circle" /> : null}
       ListFooterComponentStyle={rows.length > 0 && styles.footer}
     />

@@ -59,7 +59,7 @@ export function ExerciseLibraryScreen({
             onChange={setSegment}
           />
           <ExerciseFilters search={search} />
-          <QueryErrorBanner error={search.error} onRetry={search.retryQuery} />
+          {search.data && <QueryErrorBanner error={search.error} onRetry={search.retryQuery} />}
         </>
       }
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
@@ -33,10 +34,13 @@ export function MemberRecordScreen({
             onBack={() => navigation.goBack()}
             actions={member && <MemberActionMenu member={member} />}
           />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {member !== undefined && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
     >
+      {member === undefined && error !== null && (
+        <LoadFailureView error={error} onRetry={retryQuery} />
+      )}
       {member === null && (
         <EmptyView
           icon="account-off-outline"

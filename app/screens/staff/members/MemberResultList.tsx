@@ -47,7 +47,9 @@ export function MemberResultList({
       header={
         <>
           {header}
-          <QueryErrorBanner error={error} onRetry={() => void search.retryQuery()} />
+          {members.length > 0 && (
+            <QueryErrorBanner error={error} onRetry={() => void search.retryQuery()} />
+          )}
         </>
       }
     >

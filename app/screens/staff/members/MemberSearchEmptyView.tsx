@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { EmptyView } from '@/components/EmptyView';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import type { MemberSearch } from '@/hooks/members/useMemberSearch';
@@ -10,15 +11,16 @@ interface MemberSearchEmptyViewProps {
   onClearStatus?: () => void;
 }
 
-/** Renders nothing after a failed search, which must not look like an empty result. */
 export function MemberSearchEmptyView({
   search,
   onClearStatus,
-}: MemberSearchEmptyViewProps): ReactElement | null {
+}: MemberSearchEmptyViewProps): ReactElement {
   const { t } = useTranslation();
 
   if (search.isLoading) return <ListPlaceholder rowCount={6} leadingShape="circle" />;
-  if (search.error !== null) return null;
+  if (search.error !== null) {
+    return <LoadFailureView error={search.error} onRetry={() => void search.retryQuery()} />;
+  }
   if (onClearStatus) {
     return (
       <EmptyView

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { IconButton } from '@/components/IconButton';
 import { ListGroupCell } from '@/components/ListGroupCell';
@@ -29,9 +30,9 @@ export function ProgrammesScreen(): ReactElement {
     navigation.navigate('ProgrammeMemberPicker', {});
   }
 
-  function renderEmptyList(): ReactElement | null {
+  function renderEmptyList(): ReactElement {
     if (isLoading) return <ListPlaceholder rowCount={5} leadingShape="circle" />;
-    if (error !== null) return null;
+    if (error !== null) return <LoadFailureView error={error} onRetry={() => void retryQuery()} />;
     return <ProgrammesEmptyView isActive={isActive} onCreate={handleCreate} />;
   }
 
@@ -51,7 +52,7 @@ export function ProgrammesScreen(): ReactElement {
               />
             }
           />
-          <QueryErrorBanner error={error} onRetry={() => void retryQuery()} />
+          {rows.length > 0 && <QueryErrorBanner error={error} onRetry={() => void retryQuery()} />}
         </>
       }
       testID="programme-list"

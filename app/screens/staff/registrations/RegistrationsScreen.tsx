@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { ListScreen } from '@/components/ListScreen';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
@@ -51,6 +52,8 @@ export function RegistrationsScreen(): ReactElement {
     );
   }
 
+  const hasLoadFailed = pendingCount === undefined && rows.length === 0 && error !== null;
+
   return (
     <ListScreen
       header={
@@ -61,7 +64,7 @@ export function RegistrationsScreen(): ReactElement {
             value={searchText}
             onChangeText={handleSearchChange}
           />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {!hasLoadFailed && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
       contentStyle={styles.content}
@@ -70,7 +73,11 @@ export function RegistrationsScreen(): ReactElement {
       // On Android, clipping a row that the keyboard covers removes the focus from its field.
       removeClippedSubviews={false}
       ListEmptyComponent={
-        <RegistrationsEmptyView isLoading={isLoading} pendingCount={pendingCount} />
+        hasLoadFailed ? (
+          <LoadFailureView error={error} onRetry={retryQuery} />
+        ) : (
+          <RegistrationsEmptyView isLoading={isLoading} pendingCount={pendingCount} />
+        )
       }
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { ListGroupCell } from '@/components/ListGroupCell';
 import { ListScreen } from '@/components/ListScreen';
@@ -31,6 +32,7 @@ export function LessonRosterScreen({
     useLessonRoster(route.params.lessonId);
   // The picker needs the bookings, to tell which members already have one.
   const isRosterLoaded = isEmpty || entries.length > 0;
+  const hasLoadFailed = lesson === undefined && entries.length === 0 && error !== null;
 
   return (
     <ListScreen
@@ -43,7 +45,7 @@ export function LessonRosterScreen({
               lesson && <LessonActionMenu lesson={lesson} hasAttendance={attendedCount > 0} />
             }
           />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {!hasLoadFailed && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
       footer={
@@ -79,7 +81,13 @@ export function LessonRosterScreen({
           )}
         </View>
       }
-      ListEmptyComponent={<RosterEmptyView lesson={lesson} isEmpty={isEmpty} error={error} />}
+      ListEmptyComponent={
+        hasLoadFailed ? (
+          <LoadFailureView error={error} onRetry={retryQuery} />
+        ) : (
+          <RosterEmptyView lesson={lesson} isEmpty={isEmpty} error={error} />
+        )
+      }
     />
   );
 }

@@ -9,6 +9,7 @@ import type { StaffTabParams } from '@/app/navigation/routes';
 import { DayStrip } from '@/app/screens/shared/lessons/DayStrip';
 import { LessonListPlaceholder } from '@/app/screens/shared/lessons/LessonListPlaceholder';
 import { WeekTitleBar } from '@/app/screens/shared/lessons/WeekTitleBar';
+import { LoadFailureView } from '@/app/screens/shared/LoadFailureView';
 import { QueryErrorBanner } from '@/app/screens/shared/QueryErrorBanner';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
@@ -38,9 +39,9 @@ export function TimetableScreen({ route }: TimetableScreenProps): ReactElement {
     onPress: () => navigation.navigate('LessonEditor', { mode: 'create', date: selectedDate }),
   } as const;
 
-  function renderEmptyList(): ReactElement | null {
+  function renderEmptyList(): ReactElement {
     if (isLoading) return <LessonListPlaceholder />;
-    if (data === undefined) return null;
+    if (data === undefined) return <LoadFailureView error={error} onRetry={retryQuery} />;
     const emptyKey = data.length === 0 ? 'emptyWeek' : 'emptyDay';
     return (
       <EmptyView
@@ -62,7 +63,7 @@ export function TimetableScreen({ route }: TimetableScreenProps): ReactElement {
             actions={<IconButton variant="primary" {...addAction} />}
           />
           <DayStrip selection={selection} />
-          <QueryErrorBanner error={error} onRetry={retryQuery} />
+          {data && <QueryErrorBanner error={error} onRetry={retryQuery} />}
         </>
       }
       contentStyle={styles.list}
