@@ -1,7 +1,7 @@
 import type { Measurement } from '@varco/domain/progress/measurement';
 import {
   buildMetricSeries,
-  compareNewestFirst,
+  compareMeasurements,
   METRICS,
   type MetricSeries,
 } from '@varco/domain/progress/metricSeries';
@@ -39,7 +39,7 @@ export function useProgress(): Progress {
   const sortedEntries = useMemo(
     () =>
       [...measurements.entries].sort((first, second) =>
-        compareNewestFirst(first.record, second.record),
+        compareMeasurements(first.record, second.record),
       ),
     [measurements.entries],
   );

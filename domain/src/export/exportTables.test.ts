@@ -48,6 +48,16 @@ it('lists measurements oldest first', () => {
   ]);
 });
 
+it('lists the measurements of one day in the order of saving', () => {
+  const rows = listMeasurementRows([
+    { date: '2026-03-02', weightKg: 81, updatedAt: 2 },
+    { date: '2026-03-02', weightKg: 80, updatedAt: 1 },
+    { date: '2026-03-02', weightKg: 82, updatedAt: 3 },
+  ]);
+
+  expect(rows.map(([, weightKg]) => weightKg)).toEqual([80, 81, 82]);
+});
+
 it.each([
   ['2026-01-10T23:30:05Z', '2026-01-11', '00:30:05'],
   ['2026-07-10T23:30:05Z', '2026-07-11', '01:30:05'],

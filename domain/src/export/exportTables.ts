@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { Presence } from '../access/presence';
 import { getCalendarDate } from '../common/calendar';
 import type { Measurement } from '../progress/measurement';
+import { compareMeasurements } from '../progress/metricSeries';
 import type { DiaryEntry } from '../training/diaryEntry';
 import { compareDiaryEntries } from '../training/diaryOrder';
 
@@ -49,7 +50,8 @@ export function listDiaryRows(
 
 export function listMeasurementRows(measurements: Measurement[]): ExportCell[][] {
   return [...measurements]
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .sort(compareMeasurements)
+    .reverse()
     .map((measurement) => EXPORT_COLUMNS.measurements.map((column) => measurement[column]));
 }
 

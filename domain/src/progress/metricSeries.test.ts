@@ -1,10 +1,10 @@
-import { buildMetricSeries, compareNewestFirst } from './metricSeries';
+import { buildMetricSeries, compareMeasurements } from './metricSeries';
 
 const RANGE_START = '2027-03-01';
 
 function buildSeries(...rows) {
   const measurements = rows.map(([date, fatMassKg], updatedAt) => ({ date, fatMassKg, updatedAt }));
-  return buildMetricSeries(measurements.sort(compareNewestFirst), 'fatMassKg', RANGE_START);
+  return buildMetricSeries(measurements.sort(compareMeasurements), 'fatMassKg', RANGE_START);
 }
 
 describe('buildMetricSeries', () => {

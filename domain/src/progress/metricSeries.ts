@@ -19,8 +19,8 @@ export interface MetricSeries {
   change: number | null;
 }
 
-/** Orders by `date`, and the measurements of one day by `updatedAt`. */
-export function compareNewestFirst(first: Measurement, second: Measurement): number {
+/** Sorts the newest measurement first: by `date`, then by `updatedAt`. */
+export function compareMeasurements(first: Measurement, second: Measurement): number {
   if (first.date === second.date) return second.updatedAt - first.updatedAt;
   return first.date < second.date ? 1 : -1;
 }
@@ -30,7 +30,7 @@ function computeChange([firstPoint, ...laterPoints]: SeriesPoint[]): number | nu
   return firstPoint && lastPoint ? lastPoint.value - firstPoint.value : null;
 }
 
-/** `measurements` must be sorted with `compareNewestFirst`. A day takes its last saved value. */
+/** `measurements` must be sorted with `compareMeasurements`. A day takes its last saved value. */
 export function buildMetricSeries(
   measurements: Measurement[],
   metric: Metric,

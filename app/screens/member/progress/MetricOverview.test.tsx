@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import {
   buildMetricSeries,
-  compareNewestFirst,
+  compareMeasurements,
   METRICS,
 } from '@varco/domain/progress/metricSeries';
 import { Settings } from 'luxon';
@@ -35,7 +35,7 @@ const MARCH_MEASUREMENTS = [
 ];
 
 function renderOverview(measurements, languageTag?) {
-  const records = [...measurements].sort(compareNewestFirst);
+  const records = [...measurements].sort(compareMeasurements);
   const series = METRICS.map((metric) => buildMetricSeries(records, metric, '2026-12-20'));
   renderComponent(<MetricOverview metricSeries={series} monthCount={6} />, languageTag);
 }
