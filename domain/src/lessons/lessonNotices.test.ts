@@ -25,6 +25,16 @@ it('omits a move once the member has cancelled the booking', () => {
   expect(listLessonNotices([buildChangedBooking('cancelled', { kind: 'moved' })], NOW)).toEqual([]);
 });
 
+it('lists a move for an attended booking before the lesson starts', () => {
+  const booking = buildChangedBooking('attended', { kind: 'moved' });
+  expect(listLessonNotices([booking], START_AT - 1)).toHaveLength(1);
+});
+
+it('omits a move for an attended booking once the lesson starts', () => {
+  const booking = buildChangedBooking('attended', { kind: 'moved' });
+  expect(listLessonNotices([booking], START_AT)).toEqual([]);
+});
+
 it('omits a notice at the end of the lesson', () => {
   const booking = buildChangedBooking('cancelled', { kind: 'cancelled' });
   expect(listLessonNotices([booking], booking.endAt)).toEqual([]);

@@ -10,7 +10,9 @@ export interface LessonNotice extends BookingNotice, Pick<Booking, 'title' | 'st
 export function listLessonNotices(bookings: Booking[], now: EpochMs): LessonNotice[] {
   return bookings.flatMap(({ id, state, title, startAt, endAt, notice }) => {
     if (!notice || now >= Math.max(endAt, notice.previousStartAt)) return [];
-    if (notice.kind === 'moved' && (state === 'cancelled' || state === 'attended')) return [];
+    // A presence sets `attended` before the start, while the member still needs the new time.
+    const hasAttended = state === 'attended' && now >= startAt;
+    if (notice.kind === 'moved' && (state === 'cancelled' || hasAttended)) return [];
     return [{ ...notice, id: `${id}_${notice.createdAt}`, title, startAt }];
   });
 }
