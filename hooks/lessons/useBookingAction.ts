@@ -22,9 +22,18 @@ export function useBookingAction(lesson: Lesson, status: LessonStatus): BookingA
   const hint = useLessonHint(status);
   const { id: lessonId, title, startAt } = lesson;
 
+  const isFinalBooking = status.kind === 'bookable' && !status.isCancellable;
+  const finalBookingConfirmation = {
+    title: t('lessons.book.dialogTitle', { title }),
+    message: t('lessons.book.dialogMessage'),
+    confirmLabel: t('lessons.book.label'),
+    cancelLabel: t('lessons.book.decline'),
+  };
+
   const bookAction = useCallableAction('bookLesson', {
     input: { lessonId },
     successTitle: t('lessons.book.success', { title }),
+    confirmation: isFinalBooking ? finalBookingConfirmation : undefined,
   });
   const cancelAction = useCallableAction('cancelLesson', {
     input: { lessonId },

@@ -32,6 +32,9 @@ export const lessons = {
     label: 'Book',
     accessibilityLabel: 'Book {{title}} at {{time}}',
     success: 'You’re booked for {{title}}',
+    dialogTitle: 'Book {{title}}?',
+    dialogMessage: 'It’s close to the start, so you won’t be able to cancel this booking.',
+    decline: 'Not now',
   },
   cancel: {
     label: 'Cancel',

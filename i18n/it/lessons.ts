@@ -34,6 +34,9 @@ export const lessons: typeof source = {
     label: 'Prenota',
     accessibilityLabel: 'Prenota {{title}} delle {{time}}',
     success: 'Hai prenotato {{title}}',
+    dialogTitle: 'Prenotare {{title}}?',
+    dialogMessage: 'Manca poco all’inizio, quindi non potrai disdire questa prenotazione.',
+    decline: 'Non ora',
   },
   cancel: {
     label: 'Disdici',

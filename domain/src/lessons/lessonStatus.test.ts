@@ -15,7 +15,18 @@ function getStatus({ lesson = LESSON, ...overrides }) {
 
 describe('a lesson without a booking', () => {
   it('is bookable when the booking window opens', () => {
-    expect(getStatus({ now: OPENS_AT })).toEqual({ kind: 'bookable' });
+    expect(getStatus({ now: OPENS_AT })).toEqual({ kind: 'bookable', isCancellable: true });
+  });
+
+  it('is cancellable if booked at the cancel deadline', () => {
+    expect(getStatus({ now: CANCEL_DEADLINE })).toEqual({ kind: 'bookable', isCancellable: true });
+  });
+
+  it('is not cancellable if booked after the cancel deadline', () => {
+    expect(getStatus({ now: CANCEL_DEADLINE + 1 })).toEqual({
+      kind: 'bookable',
+      isCancellable: false,
+    });
   });
 
   it('gives the opening time before the booking window', () => {
@@ -90,7 +101,7 @@ describe('a lesson with a booking', () => {
 
   it('is bookable again once the booking is cancelled', () => {
     const bookings = [buildBooking(LESSON, { state: 'cancelled' })];
-    expect(getStatus({ bookings })).toEqual({ kind: 'bookable' });
+    expect(getStatus({ bookings })).toEqual({ kind: 'bookable', isCancellable: true });
   });
 
   it.each(['attended', 'noShow'])('is %s when the booking is', (state) => {

@@ -12,7 +12,8 @@ import { getLessonInterval, hasOverlap, type Lesson } from './lesson';
 
 /** A lesson as one member sees it. A `kind` that blocks Book or Cancel is the server's refusal reason. */
 export type LessonStatus =
-  | { kind: 'bookable' | 'lessonFull' | 'memberNotActive' }
+  | { kind: 'bookable'; isCancellable: boolean }
+  | { kind: 'lessonFull' | 'memberNotActive' }
   | { kind: 'bookingNotOpen'; opensAt: EpochMs }
   | { kind: 'bookingOverlap'; overlappingBookings: Booking[] }
   | { kind: 'booked'; cancelDeadline: EpochMs }
@@ -45,7 +46,12 @@ function getUnbookedStatus(lesson: Lesson, context: LessonStatusContext): Lesson
   if (kind === 'bookingNotOpen') {
     return { kind, opensAt: getBookingOpenTime(lesson.startAt, context.centre) };
   }
-  return { kind: kind ?? 'bookable' };
+  if (kind) return { kind };
+  const cancelDeadline = getCancelDeadline(
+    { startAt: lesson.startAt, notice: null },
+    context.centre,
+  );
+  return { kind: 'bookable', isCancellable: context.now <= cancelDeadline };
 }
 
 export function findActiveBooking(bookings: Booking[], lessonId: string): Booking | undefined {

@@ -12,6 +12,7 @@ jest.mock('@/hooks/useCallable', () => ({ useCallable: jest.fn() }));
 jest.useFakeTimers();
 
 const DETAILS_BY_KIND = {
+  bookable: { isCancellable: true },
   booked: { cancelDeadline: START_AT - 2 * HOUR_MS },
   cancelWindowClosed: { cancelHours: 2 },
   bookingNotOpen: { opensAt: START_AT - 7 * DAY_MS },
@@ -26,10 +27,10 @@ beforeEach(() => {
   jest.mocked(useCallable).mockReturnValue({ mutateAsync: sendRequest, isPending: false });
 });
 
-function renderCard(kind, lesson = buildLesson()) {
+function renderCard(kind, lesson = buildLesson(), details = DETAILS_BY_KIND[kind]) {
   renderComponent(
     <SessionContext value={{ centre: CENTRE }}>
-      <MemberLessonCard lesson={lesson} status={{ kind, ...DETAILS_BY_KIND[kind] }} />
+      <MemberLessonCard lesson={lesson} status={{ kind, ...details }} />
     </SessionContext>,
   );
 }
@@ -87,6 +88,13 @@ it('sends no request when the member keeps the booking', async () => {
   renderCard('booked');
   await userEvent.press(screen.getByRole('button', { name: 'Cancel Pilates at 18:30' }));
   await userEvent.press(screen.getByRole('button', { name: 'Keep booking' }));
+  expect(sendRequest).not.toHaveBeenCalled();
+});
+
+it('asks before a booking that cannot be cancelled', async () => {
+  renderCard('bookable', buildLesson(), { isCancellable: false });
+  await userEvent.press(screen.getByRole('button', { name: 'Book Pilates at 18:30' }));
+  expect(screen.getByText(/you won’t be able to cancel/)).toBeOnTheScreen();
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
