@@ -39,3 +39,21 @@ describe('formatWeek', () => {
     expect(createRomeFormatter('en').formatWeek(weekStart)).toBe(expected);
   });
 });
+
+describe('formatShortDate', () => {
+  it.each([
+    ['2027-01-09', '9 Jan'],
+    ['2026-01-09', '9 Jan 2026'],
+  ])('formats %s as %s', (date, expected) => {
+    expect(createRomeFormatter('en').formatShortDate(date)).toBe(expected);
+  });
+});
+
+describe('formatPastMonth', () => {
+  it.each([
+    ['2026-07-09', 'July'],
+    ['2026-01-20', 'January 2026'],
+  ])('formats %s as %s', (date, expected) => {
+    expect(createRomeFormatter('en').formatPastMonth(date)).toBe(expected);
+  });
+});

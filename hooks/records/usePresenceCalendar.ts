@@ -1,5 +1,6 @@
 import type { Presence } from '@varco/domain/access/presence';
-import { getPeriodBounds, listVisitDates } from '@varco/domain/access/visits';
+import { listVisitDates } from '@varco/domain/access/visits';
+import { getPeriodBounds } from '@varco/domain/common/calendar';
 
 import type { RecordEntry } from '@/store/records/collectionState';
 

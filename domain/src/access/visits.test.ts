@@ -1,4 +1,4 @@
-import { getPeriodBounds, listVisitDates } from './visits';
+import { listVisitDates } from './visits';
 
 const TIMEZONE = 'Europe/Rome';
 
@@ -19,21 +19,5 @@ describe('listVisitDates', () => {
 
   it('ignores a denied presence', () => {
     expect(listVisitDates([createPresence('2027-01-09T09:00Z', 'denied')], TIMEZONE)).toEqual([]);
-  });
-});
-
-describe('getPeriodBounds', () => {
-  it("bounds a month by the centre's midnights", () => {
-    expect(getPeriodBounds('2027-01', 'month', TIMEZONE)).toEqual({
-      start: Date.parse('2026-12-31T23:00Z'),
-      end: Date.parse('2027-01-31T22:59:59.999Z'),
-    });
-  });
-
-  it('spans 25 hours on the day that summer time ends', () => {
-    expect(getPeriodBounds('2026-10-25', 'day', TIMEZONE)).toEqual({
-      start: Date.parse('2026-10-24T22:00Z'),
-      end: Date.parse('2026-10-25T22:59:59.999Z'),
-    });
   });
 });

@@ -1,4 +1,4 @@
-import { addDays, getCalendarDate } from './calendar';
+import { addDays, getCalendarDate, getPeriodBounds } from './calendar';
 
 describe('getCalendarDate', () => {
   it.each([
@@ -22,5 +22,21 @@ describe('addDays', () => {
     ['2026-03-28', 2, '2026-03-30'],
   ])('offsets %s by %d to %s', (date, dayCount, expectedDate) => {
     expect(addDays(date, dayCount)).toBe(expectedDate);
+  });
+});
+
+describe('getPeriodBounds', () => {
+  it("bounds a month by the centre's midnights", () => {
+    expect(getPeriodBounds('2027-01', 'month', 'Europe/Rome')).toEqual({
+      start: Date.parse('2026-12-31T23:00Z'),
+      end: Date.parse('2027-01-31T22:59:59.999Z'),
+    });
+  });
+
+  it('spans 25 hours on the day that summer time ends', () => {
+    expect(getPeriodBounds('2026-10-25', 'day', 'Europe/Rome')).toEqual({
+      start: Date.parse('2026-10-24T22:00Z'),
+      end: Date.parse('2026-10-25T22:59:59.999Z'),
+    });
   });
 });

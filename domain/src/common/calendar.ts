@@ -39,3 +39,13 @@ export function getDayStart(date: CalendarDate, timezone: string): EpochMs {
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addDays(date, 1 - DateTime.fromISO(date, { zone: 'utc' }).weekday);
 }
+
+/** Returns the first and the last instant, in `timezone`, of the day or month that contains `isoDate`. */
+export function getPeriodBounds(
+  isoDate: string,
+  unit: 'day' | 'month',
+  timezone: string,
+): { start: EpochMs; end: EpochMs } {
+  const date = DateTime.fromISO(isoDate, { zone: timezone });
+  return { start: date.startOf(unit).toMillis(), end: date.endOf(unit).toMillis() };
+}
