@@ -25,7 +25,11 @@ export function BadgePanel(): ReactElement {
   } = useBadge();
   const isDisabled = availability === 'deviceDisabled';
 
-  if (availability === 'deviceUnregistered') return <DeviceSetupCard />;
+  // Requesting a code turns `deviceDisabled` into `deviceUnregistered` before the server answers.
+  // The key keeps the card mounted across that change, so that it can show the answer.
+  const setupCard = <DeviceSetupCard key="setup" />;
+
+  if (availability === 'deviceUnregistered') return setupCard;
   if (availability === 'activationPending') return <ActivationNotice />;
   if (availability === 'memberSuspended') return <SuspensionNotice />;
   if (blockingStatus && !isDisabled) return <BluetoothNotice status={blockingStatus} />;
@@ -46,7 +50,7 @@ export function BadgePanel(): ReactElement {
       />
       <ListeningSheet voice={voice} />
       {headsetButton && <HeadsetButtonStatus {...headsetButton} />}
-      {isDisabled && <DeviceSetupCard />}
+      {isDisabled && setupCard}
       {!isDisabled && (
         <ReaderList
           detectedReaders={detectedReaders}
