@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { controlSize, spacingScale } from '@/theme';
 
@@ -9,13 +9,12 @@ import { TextLink, type TextLinkProps } from './TextLink';
 interface SectionTitleProps {
   title: string;
   action?: TextLinkProps;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Goes between siblings that are `spacingScale.md` apart, as the children of a screen are. */
-export function SectionTitle({ title, action, style }: SectionTitleProps): ReactElement {
+export function SectionTitle({ title, action }: SectionTitleProps): ReactElement {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <AppText role="heading" variant="overline" color="textMuted" style={styles.title}>
         {title}
       </AppText>

@@ -30,7 +30,7 @@ export function DiaryListItem({ entry }: DiaryListItemProps): ReactElement {
       title={programmeDay?.name ?? t('training.freeWorkout')}
       subtitle={details.join(' · ')}
       leading={<IconTile icon="notebook-outline" tone="info" />}
-      footer={entry.syncStatus !== 'synced' && <SyncStatusChip entry={entry} />}
+      footer={entry.syncStatus !== 'synced' && <SyncStatusChip syncStatus={entry.syncStatus} />}
       hasChevron
       onPress={() => navigation.navigate('DiarySummary', { entryId: id })}
     />

@@ -36,7 +36,7 @@ export function DiaryTotals({ summary }: DiaryTotalsProps): ReactElement {
           </View>
         ))}
       </View>
-      <SyncStatusChip entry={summary.entry} />
+      <SyncStatusChip syncStatus={summary.entry.syncStatus} />
     </SurfaceCard>
   );
 }

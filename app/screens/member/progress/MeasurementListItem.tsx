@@ -49,7 +49,7 @@ export function MeasurementListItem({ entry, onPress }: MeasurementListItemProps
           {details.join(' · ')}
         </AppText>
       )}
-      <SyncStatusChip entry={entry} />
+      <SyncStatusChip syncStatus={entry.syncStatus} />
     </FeedbackPressable>
   );
 }
