@@ -8,5 +8,5 @@ import type { FirebaseClients } from './firebaseClients';
 export async function fetchCentres({ firestore }: FirebaseClients): Promise<Centre[]> {
   const centres = await fetchDocuments(collection(firestore, 'centres'), centreSchema);
   // Firestore orders by UTF-8 bytes, which puts lowercase and accented initials after Z.
-  return centres.sort((left, right) => left.name.localeCompare(right.name));
+  return centres.sort((first, second) => first.name.localeCompare(second.name));
 }

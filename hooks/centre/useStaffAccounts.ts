@@ -16,6 +16,6 @@ export function useStaffAccounts(): LiveQuery<User[]> {
   );
   const otherAccounts = query.data
     ?.filter(({ id }) => id !== user.id)
-    .sort((left, right) => left.email.localeCompare(right.email));
+    .sort((first, second) => first.email.localeCompare(second.email));
   return { ...query, data: otherAccounts && [user, ...otherAccounts] };
 }

@@ -49,7 +49,7 @@ function joinTerms(terms: string[]): string {
 }
 
 function sortByDescendingLength(terms: string[]): string[] {
-  return [...terms].sort((left, right) => right.length - left.length);
+  return [...terms].sort((first, second) => second.length - first.length);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../common/searchText';
+
 // Hermes has no `Intl.supportedValuesOf`. This is the TZ column of zone.tab in IANA's tzdata 2025b.
 import timezones from './timezones.json';
 
@@ -12,7 +13,7 @@ export function searchTimezones(searchText: string, selectedTimezone: string): s
   const searchKey = normalizeSearchText(searchText);
   const otherTimezones = timezones
     .filter((timezone) => timezone !== selectedTimezone)
-    .sort((left, right) => (getTimezoneCity(left) < getTimezoneCity(right) ? -1 : 1));
+    .sort((first, second) => (getTimezoneCity(first) < getTimezoneCity(second) ? -1 : 1));
   return [selectedTimezone, ...otherTimezones].filter((timezone) =>
     normalizeSearchText(timezone).includes(searchKey),
   );

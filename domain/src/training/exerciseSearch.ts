@@ -19,5 +19,5 @@ export function searchExercises(exercises: Exercise[], criteria: ExerciseCriteri
       ({ muscleGroup }) => criteria.muscleGroup === null || muscleGroup === criteria.muscleGroup,
     )
     .filter(({ name }) => searchWords.every((word) => normalizeSearchText(name).includes(word)))
-    .sort((left, right) => collator.compare(left.name, right.name));
+    .sort((first, second) => collator.compare(first.name, second.name));
 }

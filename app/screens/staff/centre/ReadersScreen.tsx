@@ -16,8 +16,8 @@ import { CentreReaderItem } from './CentreReaderItem';
 export function ReadersScreen({ navigation }: ScreenProps<'Readers'>): ReactElement {
   const { t, i18n } = useTranslation();
   const { getHealth, isLoading, error, retryQuery } = useReaderHealth();
-  const readers = [...useSession().readers].sort((left, right) =>
-    left.label.localeCompare(right.label, i18n.language),
+  const readers = [...useSession().readers].sort((first, second) =>
+    first.label.localeCompare(second.label, i18n.language),
   );
   const addAction = {
     icon: 'plus',
