@@ -2,12 +2,11 @@ import type { Member } from '@varco/domain/accounts/member';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardNumberField } from '@/app/screens/staff/shared/CardNumberField';
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { useCardCorrectionForm } from '@/hooks/members/useCardCorrectionForm';
-
-import { CardNumberField } from '../CardNumberField';
 
 interface CardCorrectionSheetProps {
   member: Member;

@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DecisionButtons } from '@/app/screens/staff/shared/DecisionButtons';
+import { RegistrationCodeText } from '@/app/screens/staff/shared/RegistrationCodeText';
 import type { ActionButtonProps } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { useDeviceActivation } from '@/hooks/members/useDeviceActivation';
 import { cornerRadius, palette, spacingScale } from '@/theme';
-
-import { DecisionButtons } from '../DecisionButtons';
-import { RegistrationCodeText } from '../RegistrationCodeText';
 
 interface PendingDeviceActionsProps {
   device: Device;

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardNumberField } from '@/app/screens/staff/shared/CardNumberField';
+import { DecisionButtons } from '@/app/screens/staff/shared/DecisionButtons';
 import { type CardNumberDrafts, useCardLinkForm } from '@/hooks/members/useCardLinkForm';
 import { useMemberStatusChange } from '@/hooks/members/useMemberStatusChange';
 import { spacingScale } from '@/theme';
-
-import { CardNumberField } from '../CardNumberField';
-import { DecisionButtons } from '../DecisionButtons';
 
 interface CardLinkFormProps {
   member: Member;

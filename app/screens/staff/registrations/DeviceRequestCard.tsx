@@ -2,12 +2,12 @@ import type { DeviceRequest } from '@varco/domain/access/deviceRequests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DecisionButtons } from '@/app/screens/staff/shared/DecisionButtons';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { getDeviceName } from '@/hooks/devices/getDeviceName';
 import { useDeviceActivation } from '@/hooks/members/useDeviceActivation';
 import { useDeviceRejection } from '@/hooks/members/useDeviceRejection';
 
-import { DecisionButtons } from '../DecisionButtons';
 import { RegistrationSummary } from './RegistrationSummary';
 
 export function DeviceRequestCard({ device, member, activeDevice }: DeviceRequest): ReactElement {

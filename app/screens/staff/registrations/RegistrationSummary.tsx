@@ -2,11 +2,10 @@ import type { Member } from '@varco/domain/accounts/member';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RegistrationCodeText } from '@/app/screens/staff/shared/RegistrationCodeText';
 import { AppText } from '@/components/AppText';
 import { MemberPhoto } from '@/components/MemberPhoto';
 import { spacingScale } from '@/theme';
-
-import { RegistrationCodeText } from '../RegistrationCodeText';
 
 /** The code wraps to its own line when it would leave the name less than this width. */
 const MIN_NAME_WIDTH = 140;
