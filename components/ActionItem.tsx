@@ -2,22 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { palette, type PaletteColor, type Tone } from '@/theme';
+import { palette, type Tone } from '@/theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { ListItem } from './ListItem';
+import { ListItem, type ListItemProps } from './ListItem';
 
-interface ActionItemProps {
-  title: string;
-  titleColor?: PaletteColor;
-  subtitle?: string;
+interface ActionItemProps extends Pick<
+  ListItemProps,
+  'title' | 'titleColor' | 'subtitle' | 'footer'
+> {
   icon: IconName;
   tone?: Tone;
   isLoading?: boolean;
   onPress: () => void;
 }
 
+/** A row with an icon and a chevron that opens a screen or starts an action. */
 export function ActionItem({
   icon,
   tone = 'neutral',

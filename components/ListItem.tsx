@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { FeedbackPressable } from './FeedbackPressable';
 import { Icon } from './Icon';
 
-interface ListItemProps {
+export interface ListItemProps {
   title: string;
   titleColor?: PaletteColor;
   subtitle?: string;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionItem } from '@/components/ActionItem';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
@@ -36,11 +37,11 @@ export function HandsFreeSection(): ReactElement {
             />
           }
         />
-        <ListItem
+        <ActionItem
           title={t('headset.trigger.title')}
           subtitle={t(`headset.trigger.${headsetTrigger}.title`)}
-          leading={<IconTile icon="headset" tone="purple" />}
-          hasChevron
+          icon="headset"
+          tone="purple"
           onPress={() => navigation.navigate('HeadsetTrigger')}
         />
       </ListGroup>

@@ -1,21 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { NoticeBanner } from '@/components/NoticeBanner';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { useSettingsLink } from '@/hooks/useSettingsLink';
 
 export function MicrophoneDeniedBanner(): ReactElement {
   const { t } = useTranslation();
-  const showErrorToast = useErrorToast();
-
-  async function openSettings(): Promise<void> {
-    try {
-      await Linking.openSettings();
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
+  const openSettings = useSettingsLink();
 
   return (
     <NoticeBanner
@@ -24,7 +15,7 @@ export function MicrophoneDeniedBanner(): ReactElement {
       message={t('headset.microphoneDenied.message')}
       action={{
         label: t('headset.microphoneDenied.openSettings'),
-        onPress: () => void openSettings(),
+        onPress: openSettings,
       }}
     />
   );

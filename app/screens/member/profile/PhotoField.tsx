@@ -2,7 +2,7 @@ import type { ProfileFormValues } from '@varco/domain/accounts/profileForm';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { MemberPhoto } from '@/components/MemberPhoto';
@@ -10,6 +10,7 @@ import { NoticeBanner } from '@/components/NoticeBanner';
 import { TextLink } from '@/components/TextLink';
 import { usePhotoSelection } from '@/hooks/profile/usePhotoSelection';
 import { useMemberSession } from '@/hooks/useMemberSession';
+import { useSettingsLink } from '@/hooks/useSettingsLink';
 import { spacingScale } from '@/theme';
 
 const PREVIEW_SIZE_PT = 96;
@@ -27,6 +28,7 @@ interface PhotoFieldProps {
 export function PhotoField({ control, isSaving }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useMemberSession();
+  const openSettings = useSettingsLink();
   const { value: photoUrl, onChange } = useController({ control, name: 'photoUrl' }).field;
   const { selectPhoto, isSelecting, isPermissionDenied, hasFailed } = usePhotoSelection(onChange);
 
@@ -69,7 +71,7 @@ export function PhotoField({ control, isSaving }: PhotoFieldProps): ReactElement
           message={t('profile.photo.permissionDenied')}
           action={{
             label: t('profile.photo.settings'),
-            onPress: () => void Linking.openSettings(),
+            onPress: openSettings,
           }}
         />
       )}

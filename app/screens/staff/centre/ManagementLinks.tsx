@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/IconTile';
+import { ActionItem } from '@/components/ActionItem';
 import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { StatusChip } from '@/components/StatusChip';
 import { useReaderHealth } from '@/hooks/centre/useReaderHealth';
 import { useSession } from '@/hooks/useSession';
@@ -20,14 +19,15 @@ export function ManagementLinks(): ReactElement {
 
   return (
     <ListGroup>
-      <ListItem
+      <ActionItem
         title={t('centre.readers.title')}
         subtitle={
           readers.length > 0
             ? t('centre.readers.count', { count: readers.length })
             : t('centre.readers.addFirst')
         }
-        leading={<IconTile icon="access-point" />}
+        icon="access-point"
+        tone="accent"
         footer={
           warningCount > 0 && (
             <StatusChip
@@ -37,21 +37,20 @@ export function ManagementLinks(): ReactElement {
             />
           )
         }
-        hasChevron
         onPress={() => navigation.navigate('Readers')}
       />
-      <ListItem
+      <ActionItem
         title={t('centre.staff.title')}
         subtitle={t('centre.staff.summary')}
-        leading={<IconTile icon="badge-account-outline" tone="purple" />}
-        hasChevron
+        icon="badge-account-outline"
+        tone="purple"
         onPress={() => navigation.navigate('StaffAccounts')}
       />
-      <ListItem
+      <ActionItem
         title={t('centre.settings.title')}
         subtitle={t('centre.settings.summary')}
-        leading={<IconTile icon="cog-outline" tone="info" />}
-        hasChevron
+        icon="cog-outline"
+        tone="info"
         onPress={() => navigation.navigate('CentreSettings')}
       />
     </ListGroup>

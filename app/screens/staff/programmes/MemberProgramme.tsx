@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProgrammeRow } from '@/api/programmes';
+import { ActionItem } from '@/components/ActionItem';
 import { IconTile } from '@/components/IconTile';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
@@ -21,11 +22,11 @@ function ActiveProgrammeItem({ member, programme }: ProgrammeRow): ReactElement 
   const summary = useProgrammeSummary(programme);
 
   return (
-    <ListItem
+    <ActionItem
       title={programme.title}
       subtitle={summary}
-      leading={<IconTile icon="dumbbell" />}
-      hasChevron
+      icon="dumbbell"
+      tone="accent"
       onPress={() => navigation.navigate('ProgrammeEditor', { member, programme })}
     />
   );

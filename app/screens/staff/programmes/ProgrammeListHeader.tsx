@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/IconTile';
+import { ActionItem } from '@/components/ActionItem';
 import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacingScale } from '@/theme';
 
@@ -25,11 +24,11 @@ export function ProgrammeListHeader({
   return (
     <View style={styles.header}>
       <ListGroup>
-        <ListItem
+        <ActionItem
           title={t('exercises.library.title')}
           subtitle={t('programmes.list.libraryHint')}
-          leading={<IconTile icon="dumbbell" />}
-          hasChevron
+          icon="dumbbell"
+          tone="accent"
           onPress={() => navigation.navigate('ExerciseLibrary')}
         />
       </ListGroup>
