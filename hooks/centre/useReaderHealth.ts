@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { getReaderHealth, type ReaderHealth } from '@varco/domain/access/readerHealth';
 import { SECOND_MS } from '@varco/domain/common/calendar';
@@ -6,7 +5,7 @@ import { SECOND_MS } from '@varco/domain/common/calendar';
 import { callFunction } from '@/api/callFunction';
 
 import { useIsConnected } from '../useIsConnected';
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { OFFLINE_ERROR, type QueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
 
@@ -22,12 +21,11 @@ interface ReaderHealthQuery extends QueryState {
 export function useReaderHealth(): ReaderHealthQuery {
   const { firebase } = useServices();
   const isConnected = useIsConnected();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   const { data, dataUpdatedAt, isLoading, error, refetch } = useQuery({
     queryKey: READER_TOKENS_QUERY_KEY,
     queryFn: () => callFunction(firebase, 'listReaderTokens', {}),
-    enabled: isConnected && isFocused && isForeground,
+    enabled: isConnected && isScreenVisible,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useReducedMotion } from '@/components/useReducedMotion';
 
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 
 /** A connection that never answers would otherwise show the spinner until the player gives up. */
 export const VIDEO_LOAD_TIMEOUT_MS = 20_000;
@@ -29,30 +28,28 @@ function configurePlayer(player: VideoPlayer): void {
 export function useLoopingVideo(uri: string, onFailure: () => void): LoopingVideo {
   const player = useVideoPlayer(uri, configurePlayer);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   const isMotionReduced = useReducedMotion();
   const [isPausedByUser, setIsPausedByUser] = useState<boolean | null>(null);
 
   const isReady = status === 'readyToPlay';
   const isPaused = isPausedByUser ?? isMotionReduced;
-  const isVisible = isFocused && isForeground;
   const reportFailure = useEffectEvent(onFailure);
 
   useEffect(() => {
-    if (isPaused || !isVisible) player.pause();
+    if (isPaused || !isScreenVisible) player.pause();
     else if (isReady) player.play();
-  }, [player, isPaused, isVisible, isReady]);
+  }, [player, isPaused, isScreenVisible, isReady]);
 
   useEffect(() => {
     if (status === 'error') reportFailure();
   }, [status]);
 
   useEffect(() => {
-    if (isReady || !isVisible) return;
+    if (isReady || !isScreenVisible) return;
     const timer = setTimeout(() => reportFailure(), VIDEO_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isReady, isVisible]);
+  }, [isReady, isScreenVisible]);
 
   return { player, isReady, isPaused, togglePause: () => setIsPausedByUser(!isPaused) };
 }

@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { EpochMs } from '@varco/domain/common/fields';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useErrorToast } from '../useErrorToast';
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { useHandsFreeSettings } from '../voice/useHandsFreeSettings';
 import { useMicrophonePermission } from '../voice/useMicrophonePermission';
 import type { ActivationWindow } from './useActivationWindow';
@@ -32,12 +31,11 @@ export function useButtonActivation(
   const { settings } = useHandsFreeSettings();
   const { permission, requestPermission } = useMicrophonePermission();
   const showErrorToast = useErrorToast();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
 
   const isOffered = settings.headsetTrigger === 'button' && isEntryAvailable;
   const isUsable = isOffered && permission === 'granted';
-  const shouldOpen = isUsable && isFocused && isForeground;
+  const shouldOpen = isUsable && isScreenVisible;
   const shouldClose = !isUsable || isEntryGranted;
   const handleOpen = useEffectEvent(openWindow);
   const handleClose = useEffectEvent(closeWindow);

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { MicrophonePermission } from '@/services/speech/SpeechRecognizer';
 
 import { useErrorToast } from '../useErrorToast';
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { useServices } from '../useServices';
 
 interface MicrophonePermissionControl {
@@ -17,14 +16,13 @@ interface MicrophonePermissionControl {
 export function useMicrophonePermission(): MicrophonePermissionControl {
   const { speechRecognizer } = useServices();
   const showErrorToast = useErrorToast();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   const [permission, setPermission] = useState<MicrophonePermission | null>(null);
 
   useEffect(() => {
-    if (!isFocused || !isForeground) return;
+    if (!isScreenVisible) return;
     speechRecognizer.getPermission().then(setPermission, showErrorToast);
-  }, [isFocused, isForeground, showErrorToast, speechRecognizer]);
+  }, [isScreenVisible, showErrorToast, speechRecognizer]);
 
   async function requestPermission(): Promise<MicrophonePermission> {
     // Android answers a request only in the foreground, even for a granted permission.

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,7 @@ import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useExercises } from '@/hooks/exercises/useExercises';
 import { useCaptureSuspension } from '@/hooks/headset/useCaptureSuspension';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { cornerRadius } from '@/theme';
 
 import { ExerciseDetail } from './ExerciseDetail';
@@ -23,10 +22,9 @@ export function ExerciseDetailScreen({
   const { t } = useTranslation();
   const { exercisesById, isLoading, error, retryQuery } = useExercises();
   const exercise = exercisesById.get(route.params.exerciseId);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isScreenVisible = useIsScreenVisible();
   // expo-video replaces the iOS audio category that the headset button depends on.
-  useCaptureSuspension(isFocused && isForeground);
+  useCaptureSuspension(isScreenVisible);
 
   if (exercise) return <ExerciseDetail exercise={exercise} onBack={() => navigation.goBack()} />;
   return (
