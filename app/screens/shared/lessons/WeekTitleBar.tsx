@@ -9,7 +9,11 @@ import { TextLink } from '@/components/TextLink';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import type { WeekSelection } from '@/hooks/lessons/useWeekSelection';
 import { useFormatter } from '@/hooks/useFormatter';
-import { controlSize, spacingScale } from '@/theme';
+import { controlSize, spacingScale, textStyles } from '@/theme';
+
+/** The space that a touch target adds above and below each of the two lines. */
+const WEEK_INSET = (controlSize.touchTarget - textStyles.caption.lineHeight) / 2;
+const TITLE_INSET = (controlSize.touchTarget - textStyles.title.lineHeight) / 2;
 
 interface WeekTitleBarProps {
   title: string;
@@ -26,7 +30,7 @@ export function WeekTitleBar({ title, selection, actions }: WeekTitleBarProps): 
   useAnnouncement(weekText);
 
   return (
-    <View>
+    <View style={styles.bar}>
       <View style={styles.weekRow}>
         <AppText variant="caption" color="textSecondary" style={styles.week}>
           {weekText}
@@ -58,12 +62,13 @@ export function WeekTitleBar({ title, selection, actions }: WeekTitleBarProps): 
 }
 
 const styles = StyleSheet.create({
-  // The row extends over its neighbours to give the link a full touch target.
+  // The negative margins put both lines where the other tabs have their overline and title.
+  bar: { marginBottom: -TITLE_INSET },
   weekRow: {
     zIndex: 1,
     minHeight: controlSize.touchTarget,
-    marginTop: -spacingScale.md,
-    marginBottom: -spacingScale.md,
+    marginTop: -WEEK_INSET,
+    marginBottom: -WEEK_INSET - TITLE_INSET,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
