@@ -1,4 +1,5 @@
-import { useNavigation, type RouteProp } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { filterByStartDate } from '@varco/domain/lessons/lessonWeek';
 import { hasRoomConflict } from '@varco/domain/lessons/roomConflicts';
 import type { ReactElement } from 'react';
@@ -21,11 +22,9 @@ import { spacingScale } from '@/theme';
 
 import { TimetableLessonCard } from './TimetableLessonCard';
 
-interface TimetableScreenProps {
-  route: RouteProp<StaffTabParams, 'Timetable'>;
-}
-
-export function TimetableScreen({ route }: TimetableScreenProps): ReactElement {
+export function TimetableScreen({
+  route,
+}: BottomTabScreenProps<StaffTabParams, 'Timetable'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone } = useSession().centre;
