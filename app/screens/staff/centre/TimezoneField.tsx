@@ -1,3 +1,4 @@
+import { formatTimezone } from '@varco/domain/accounts/timezoneSearch';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -34,7 +35,7 @@ export function TimezoneField({ value, error, onChange }: TimezoneFieldProps): R
       <FieldFrame label={label} icon="earth" error={error} isFocused={isOpen}>
         <FieldTrigger
           label={label}
-          valueText={value.replaceAll('_', ' ')}
+          valueText={formatTimezone(value)}
           isExpanded={isOpen}
           onPress={handleOpen}
         />

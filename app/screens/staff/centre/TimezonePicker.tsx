@@ -1,4 +1,8 @@
-import { getTimezoneCity, searchTimezones } from '@varco/domain/accounts/timezoneSearch';
+import {
+  formatTimezone,
+  getTimezoneCity,
+  searchTimezones,
+} from '@varco/domain/accounts/timezoneSearch';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -43,7 +47,7 @@ export function TimezonePicker({ value, onSelect }: TimezonePickerProps): ReactE
           <ListGroupCell index={index} rowCount={timezones.length}>
             <ListItem
               title={getTimezoneCity(timezone)}
-              subtitle={timezone.replaceAll('_', ' ')}
+              subtitle={formatTimezone(timezone)}
               trailing={
                 timezone === value && (
                   <StatusChip tone="accent" icon="check" label={t('centre.timezone.selected')} />
