@@ -10,7 +10,7 @@ import { useIsConnected } from './useIsConnected';
 import { useServices } from './useServices';
 
 export interface QueryState {
-  /** Null while the listener is healthy. */
+  /** Why the listener or the latest request failed, or null. */
   error: unknown;
   isLoading: boolean;
   retryQuery: () => void;

@@ -18,7 +18,7 @@ export interface PresenceRow {
   member: Member | null;
 }
 
-export interface TodayPresences extends QueryState {
+interface TodayPresences extends QueryState {
   /** Newest first. A presence is listed once its member has loaded. */
   rows: PresenceRow[];
   /** True once the server has confirmed that there are no presences. */

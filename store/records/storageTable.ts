@@ -42,11 +42,10 @@ export function createStorageTable<Value>(
         rows.map(([id, value]) => [keyPrefix + id, serializeVersioned(format, value)]),
       );
     },
-    removeValues: (ids) =>
-      removeKeys(
-        storage,
-        ids.map((id) => keyPrefix + id),
-      ),
+    removeValues(ids) {
+      const keys = ids.map((id) => keyPrefix + id);
+      return removeKeys(storage, keys);
+    },
     clearValues: async () => removeKeys(storage, await listKeys(storage, keyPrefix)),
   };
 }

@@ -18,11 +18,5 @@ export function SyncStatusChip({ syncStatus }: SyncStatusChipProps): ReactElemen
   const { t } = useTranslation();
   if (syncStatus === 'synced') return null;
 
-  return (
-    <StatusChip
-      label={t(`common.syncStatus.${syncStatus}`)}
-
-      {...STATUS_CHIPS[syncStatus]}
-    />
-  );
+  return <StatusChip label={t(`common.syncStatus.${syncStatus}`)} {...STATUS_CHIPS[syncStatus]} />;
 }

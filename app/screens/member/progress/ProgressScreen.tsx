@@ -7,7 +7,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { useMeasurementSheet } from '@/hooks/progress/useMeasurementSheet';
 import { useProgress } from '@/hooks/progress/useProgress';
-import { useProgressFormatter } from '@/hooks/progress/useProgressFormatter';
+import { useFormatter } from '@/hooks/useFormatter';
 
 import { MeasurementListItem } from './MeasurementListItem';
 import { MeasurementSheet } from './MeasurementSheet';
@@ -15,7 +15,7 @@ import { ProgressOverview } from './ProgressOverview';
 
 export function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDate } = useProgressFormatter();
+  const { formatShortDate } = useFormatter();
   const progress = useProgress();
   const { target, isVisible, openSheet, closeSheet } = useMeasurementSheet();
   const { entries } = progress.measurements;
