@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '@varco/domain/common/calendar';
 
 import type { PageCursor } from '@/api/documents';
 import { reconnectFirestore } from '@/api/firebaseClients';
@@ -7,6 +8,11 @@ import { reconnectFirestore } from '@/api/firebaseClients';
 import { useIsConnected } from './useIsConnected';
 import { OFFLINE_ERROR } from './useLiveQuery';
 import { useServices } from './useServices';
+
+export const PAGED_QUERY_KEY = ['paged'];
+
+/** A refetch reads every loaded page, so a scrolled list is kept this long, or until a callable runs. */
+export const SCROLLED_STALE_TIME_MS = 5 * MINUTE_MS;
 
 export interface PagedQueryState {
   /** True until the current key has a result. Meanwhile the data is that of the previous key. */
@@ -31,12 +37,13 @@ export function usePagedQuery<Page extends { nextCursor: PageCursor }>(
   const isFocused = useIsFocused();
 
   const query = useInfiniteQuery({
-    queryKey,
+    queryKey: [...PAGED_QUERY_KEY, ...queryKey],
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: null as PageCursor,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     placeholderData: keepPreviousData,
-    // Enabling a query refetches it, so the list is current after going back or reconnecting.
+    staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? SCROLLED_STALE_TIME_MS : 0),
+    // Enabling a stale query refetches it, so the list is current after going back or reconnecting.
     enabled: isFocused && isConnected,
   });
 

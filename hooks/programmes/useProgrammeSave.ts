@@ -5,12 +5,12 @@ import type { ProgrammeContent } from '@varco/domain/training/programmeForm';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callFunction } from '@/api/callFunction';
 import { fetchActiveProgramme } from '@/api/programmes';
 import { showToast } from '@/components/showToast';
 import { useConfirmDialog } from '@/components/useConfirmDialog';
 import { generateUuid } from '@/services/random';
 
+import { useCallable } from '../useCallable';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
 
@@ -30,6 +30,7 @@ export function useProgrammeSave(member: ProgrammeMember, storedId?: string): Pr
   const { firebase } = useServices();
   const centreId = useSession().centre.id;
   const requestConfirmation = useConfirmDialog();
+  const saveProgramme = useCallable('saveProgramme');
   const [programmeId] = useState(() => storedId ?? generateUuid());
   const [isSaved, setIsSaved] = useState(false);
   const { id: memberId, name } = member;
@@ -50,7 +51,7 @@ export function useProgrammeSave(member: ProgrammeMember, storedId?: string): Pr
     if (isReplacement && !(await confirmReplacement(activeProgramme))) return;
 
     const input = { ...content, id: programmeId, memberId, active: true };
-    await callFunction(firebase, 'saveProgramme', input);
+    await saveProgramme.mutateAsync(input);
     const isUpdate = activeProgramme !== null && activeProgramme.id === storedId;
     const title = isUpdate
       ? t('programmes.editor.updated')
