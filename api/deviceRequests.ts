@@ -18,7 +18,12 @@ export function observeDeviceRequests(
 ): Observable<DeviceRequest[]> {
   const inCentre = where('centreId', '==', centreId);
   const devicesQuery = query(collection(firestore, 'devices'), inCentre);
-  const pendingDevicesQuery = query(devicesQuery, where('state', '==', 'pending'));
+  const pendingDevicesQuery = query(
+    devicesQuery,
+    where('state', '==', 'pending'),
+    // The devices of rejected applicants stay pending, and would otherwise be read forever.
+    where('isRegisteredAfterLink', '==', true),
+  );
   const activeDevicesQuery = query(devicesQuery, where('state', '==', 'active'));
   const activeMembersQuery = query(
     collection(firestore, 'members'),

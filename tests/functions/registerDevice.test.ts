@@ -56,7 +56,21 @@ it('creates a pending device that does not hold the secret hash', async () => {
     createdAt: expect.any(Timestamp),
     activatedAt: null,
     disabledAt: null,
+    isRegisteredAfterLink: false,
   });
+});
+
+it.each([
+  ['active', true],
+  ['suspended', true],
+  ['rejected', false],
+])('for member status %s, sets isRegisteredAfterLink to %s', async (status, expectedValue) => {
+  const { deviceCode } = await registerDevice(await createMemberFixture(centre, { status }));
+
+  expect(await readFields(`devices/${deviceCode}`)).toHaveProperty(
+    'isRegisteredAfterLink',
+    expectedValue,
+  );
 });
 
 it('stores the secret hash in an inactive credential', async () => {

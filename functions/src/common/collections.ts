@@ -34,6 +34,8 @@ export interface DeviceDocument extends Omit<
   createdAt: Timestamp;
   activatedAt: Timestamp | null;
   disabledAt: Timestamp | null;
+  /** False for an applicant's device, which `linkMember` activates and staff need not list. */
+  isRegisteredAfterLink: boolean;
 }
 
 interface PresenceDocument extends Omit<Presence, 'id' | 'at'> {

@@ -48,6 +48,7 @@ function assertBelowDailyLimit({ caller, now }: CallableContext, devices: Device
 function createPendingDevice(
   { firestore, transaction, caller, now }: TransactionContext,
   { deviceCode, secretHash, platform, modelName }: Input,
+  isRegisteredAfterLink: boolean,
 ): void {
   const sharedFields = { memberId: caller.userId, centreId: caller.centreId, deviceCode };
   const credentialReference = getCollection(firestore, 'credentials').doc(deviceCode);
@@ -66,6 +67,7 @@ function createPendingDevice(
     createdAt: Timestamp.fromMillis(now),
     activatedAt: null,
     disabledAt: null,
+    isRegisteredAfterLink,
   });
 }
 
@@ -84,7 +86,7 @@ export async function handleRegisterDevice(
 
     const pendingDevice = devices.find((device) => device.state === 'pending');
     if (pendingDevice) setDeviceDisabled(context, pendingDevice.deviceCode);
-    createPendingDevice(context, input);
+    createPendingDevice(context, input, member.cardNumber !== null);
 
     const retainedDeviceIds = devices
       .filter((device) => device.state === 'active' || isWithinLimitWindow(device, context.now))
