@@ -36,6 +36,7 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: '<rootDir>/tests/support/jest/resolveModule.js',
+    testEnvironment: '<rootDir>/tests/support/jest/PhoneEnvironment.js',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/tests/support/jest/mockNativeModules.ts',
@@ -56,8 +57,11 @@ module.exports = {
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   // The first render in a worker transpiles React Native's lazily required modules.
   testTimeout: 120_000,
+  // Each test file loads its own copy of React Native, and Node keeps part of it.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     { ...sharedOptions, displayName: 'node', testMatch: getTestGlobs(SERVER_DIRECTORIES) },
     createPhoneProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createPhoneProject('android', getTestGlobs(['tests/acceptance'])),
   ],
 };

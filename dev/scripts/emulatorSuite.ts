@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
@@ -44,6 +45,8 @@ export async function runUnderEmulators(
     FUNCTIONS_EMULATOR_PARALLEL: '8',
     // In seconds. A busy machine exceeds the default of 10.
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // The CLI passes its environment on to the functions' processes.
+    NODE_OPTIONS: `--require ${JSON.stringify(resolve('dev/retryClosedTransactions.js'))}`,
     // Stops Google's client libraries from probing for a cloud metadata server.
     METADATA_SERVER_DETECTION: 'none',
   });

@@ -106,9 +106,10 @@ it.each(['2999-01-01', '1899-12-31', '1990-02-30', '12/04/1990'])(
 );
 
 it('compares birthDate with the date in the timezone of the centre', async () => {
+  const { id: centreId } = await createCentreFixture({ timezone: 'Europe/Rome' });
   const context = createCallerContext(account, Date.parse('2026-06-11T22:30:00Z'));
 
-  await handleRegisterMember(context, createInput({ birthDate: '2026-06-12' }));
+  await handleRegisterMember(context, createInput({ centreId, birthDate: '2026-06-12' }));
 
   expect((await readMember(account)).birthDate).toBe('2026-06-12');
 });

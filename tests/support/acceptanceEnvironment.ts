@@ -14,9 +14,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-// On a phone, timers end with the process. Here those of Auth and TanStack Query outlive a closed
-// app by minutes, and would keep Jest from exiting.
-const setReferencedTimeout = globalThis.setTimeout;
-globalThis.setTimeout = (...parameters) => setReferencedTimeout(...parameters).unref();
+// React captures a stack for each element that it creates. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 afterAll(closeAdminClients);

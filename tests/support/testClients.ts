@@ -13,6 +13,7 @@ import { MemoryKeyValueStorage } from '@/dev/fakes/MemoryKeyValueStorage';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 
 import { registerCleanup } from './cleanup';
+import { startGrpcProxy } from './grpcProxy';
 
 /** Auth restores the account that earlier clients with the same `appName` left in `storage`. */
 export function createEmulatorClients(
@@ -34,8 +35,13 @@ export function deleteClients(firebase: FirebaseClients) {
 
 /** Returns clients that are signed in as `account`, for a second party that needs no screens. */
 export async function signInClient(account: PasswordLogin) {
-  const firebase = createEmulatorClients(randomUUID(), new MemoryKeyValueStorage());
-  registerCleanup(() => deleteClients(firebase));
+  const hosts = getEmulatorHosts();
+  const grpcProxy = await startGrpcProxy(hosts.firestore);
+  const firebase = createEmulatorClients(randomUUID(), new MemoryKeyValueStorage(), {
+    ...hosts,
+    firestore: grpcProxy.host,
+  });
+  registerCleanup(() => deleteClients(firebase).finally(grpcProxy.stopProxy));
   await signInAccount(firebase, account);
   return firebase;
 }

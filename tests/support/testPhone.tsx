@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { signInAccount } from '@/api/auth';
 import type { FirebaseClients } from '@/api/firebaseClients';
 import { App } from '@/App';
+import { getEmulatorHosts } from '@/dev/emulators';
 import { FakeFileExporter } from '@/dev/fakes/FakeFileExporter';
 import { FakeHeadsetTrigger } from '@/dev/fakes/FakeHeadsetTrigger';
 import { FakeLinkSource } from '@/dev/fakes/FakeLinkSource';
@@ -28,6 +29,8 @@ import { writeCredential } from '@/store/credentialStorage';
 import type { AppServices } from '@/sync/AppServices';
 
 import { registerCleanup } from './cleanup';
+import { startGrpcProxy, type GrpcProxy } from './grpcProxy';
+import { setClientConnected } from './listenerLock';
 import { createEmulatorClients, deleteClients } from './testClients';
 
 export interface TestPhoneOptions {
@@ -44,6 +47,7 @@ interface AppProcess {
   view: RenderResult;
   firebase: FirebaseClients;
   networkProxy: NetworkProxy;
+  grpcProxy: GrpcProxy;
 }
 
 /** A phone with fake hardware, whose storage outlives the app, connected to the emulators. */
@@ -68,13 +72,16 @@ export class TestPhone {
 
   /** Renders the app. `screen` and `userEvent` then act on this phone, until another launches. */
   async launchApp() {
-    const networkProxy = await startNetworkProxy();
+    const hosts = getEmulatorHosts();
+    const grpcProxy = await startGrpcProxy(hosts.firestore);
+    const networkProxy = await startNetworkProxy({ ...hosts, firestore: grpcProxy.host });
     networkProxy.setMode(this.networkMode);
     const firebase = createEmulatorClients(
       this.firebaseAppName,
       this.keyValueStorage,
       networkProxy.hosts,
     );
+    setClientConnected(firebase.firestore, this.networkMode === 'forward');
     const services: AppServices = {
       firebase,
       deviceInfo: {
@@ -94,17 +101,19 @@ export class TestPhone {
       fileExporter: this.fileExporter,
     };
     const view = render(<App services={services} />);
-    this.appProcess = { view, firebase, networkProxy };
+    this.appProcess = { view, firebase, networkProxy, grpcProxy };
     return view;
   }
 
   /** Kills the app, together with its requests in flight. */
   async closeApp() {
     if (!this.appProcess) return;
-    const { view, firebase, networkProxy } = this.appProcess;
+    const { view, firebase, networkProxy, grpcProxy } = this.appProcess;
     this.appProcess = null;
     view.unmount();
+    setClientConnected(firebase.firestore, false);
     await Promise.all([deleteClients(firebase), networkProxy.stopProxy()]);
+    grpcProxy.stopProxy();
   }
 
   async restartApp() {
@@ -114,15 +123,13 @@ export class TestPhone {
 
   /** `refuse` is airplane mode. In `hang` the phone reports a connection that never answers. */
   setNetworkMode(mode: NetworkMode) {
-    this.networkMode = mode;
-    this.appProcess?.networkProxy.setMode(mode);
+    this.setProxyMode(mode);
     this.networkMonitor.setConnected(mode !== 'refuse');
   }
 
   /** An unreachable backend resets every connection, while the phone still reports a network. */
   setBackendReachable(isReachable: boolean) {
-    this.networkMode = isReachable ? 'forward' : 'refuse';
-    this.appProcess?.networkProxy.setMode(this.networkMode);
+    this.setProxyMode(isReachable ? 'forward' : 'refuse');
   }
 
   /** Makes every reader poll the server once. Readers do not poll by themselves in tests. */
@@ -144,6 +151,13 @@ export class TestPhone {
     const firebase = createEmulatorClients(this.firebaseAppName, this.keyValueStorage);
     await signInAccount(firebase, account);
     await deleteClients(firebase);
+  }
+
+  private setProxyMode(mode: NetworkMode) {
+    this.networkMode = mode;
+    if (!this.appProcess) return;
+    this.appProcess.networkProxy.setMode(mode);
+    setClientConnected(this.appProcess.firebase.firestore, mode === 'forward');
   }
 }
 

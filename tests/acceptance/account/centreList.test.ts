@@ -2,12 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import * as centresApi from '@/api/centres';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
-import {
-  findButton,
-  launchPhone,
-  NETWORK_ERROR_MESSAGE,
-  pressButton,
-} from '@/tests/support/steps/commonSteps';
+import { launchPhone, NETWORK_ERROR_MESSAGE, pressButton } from '@/tests/support/steps/commonSteps';
 
 describe('The centre list on Register', () => {
   it('shows a placeholder while the request is pending', async () => {
@@ -29,7 +24,7 @@ describe('The centre list on Register', () => {
     phone.setNetworkMode('forward');
     await pressButton('Try again');
 
-    expect(await findButton('Centre')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Centre')).toBeOnTheScreen();
   });
 
   it('explains an empty result', async () => {

@@ -26,7 +26,7 @@ async function registerMember(login = createLogin()) {
   await pressButton('Create account');
 }
 
-describe('Acceptance check 1: registration', () => {
+describe('registration', () => {
   it('shows a 6-character code on Pending and in the staff Registrations list', async () => {
     await registerMember();
     const registrationCode = await findRegistrationCode();

@@ -19,14 +19,8 @@ import { waitForTextRemoval } from '@/tests/support/steps/staffSteps';
 
 let centre;
 
-/** Returns a zone in which it is about noon, so that the centre's day cannot end during a test. */
-function getNoonTimezone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-}
-
 beforeEach(async () => {
-  centre = await createCentreFixture({ timezone: getNoonTimezone() });
+  centre = await createCentreFixture();
 });
 
 describe('Today’s entries', () => {

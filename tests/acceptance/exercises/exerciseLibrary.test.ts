@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getAdminContext } from '@/dev/fixtures/adminContext';
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
@@ -11,6 +11,7 @@ import {
   NETWORK_ERROR_MESSAGE,
   pressButton,
   pressDialogButton,
+  selectOption,
 } from '@/tests/support/steps/commonSteps';
 import { launchStaffApp, pressTab, signOutStaff } from '@/tests/support/steps/staffSteps';
 
@@ -43,9 +44,7 @@ async function fillNewExercise() {
   await openLibrary();
   await pressButton('Add exercise');
   await fillField('Name', ' Kettlebell  swing');
-  await pressButton('Muscle group');
-  fireEvent(await screen.findByTestId('select-wheel'), 'valueChange', 'glutes');
-  await pressButton('Done');
+  await selectOption('Muscle group', 'glutes');
   await fillField('Video link', ` ${VIDEO_URL} `);
 }
 

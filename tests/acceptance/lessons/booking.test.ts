@@ -17,7 +17,7 @@ import {
 } from '@/tests/support/steps/commonSteps';
 import { signInClient } from '@/tests/support/testClients';
 
-it('acceptance check 6: blocks Book at 10 of 10 with "Lesson full"', async () => {
+it('blocks Book at 10 of 10 with "Lesson full"', async () => {
   const { member } = await createMemberLessonScenario({ capacity: 10, bookedCount: 10 });
   await launchLessons(member);
 
@@ -27,7 +27,7 @@ it('acceptance check 6: blocks Book at 10 of 10 with "Lesson full"', async () =>
   expect(screen.queryByText('Booked')).toBeNull();
 });
 
-it('acceptance check 7: refuses Cancel 1 hour before the start with a 2-hour window', async () => {
+it('refuses Cancel 1 hour before the start with a 2-hour window', async () => {
   const { member, lesson } = await createMemberLessonScenario({ startAt: Date.now() + HOUR_MS });
   await createBookingFixture(lesson, member);
   await launchLessons(member);

@@ -69,7 +69,7 @@ async function expectServerMeasurements(expectedDocuments) {
 }
 
 describe('measurements', () => {
-  it('charts a first measurement with its derived body fat (acceptance check 8)', async () => {
+  it('charts a first measurement with its derived body fat', async () => {
     await openProgress();
     await pressButton(FIRST_ENTRY_PROMPT);
 
@@ -81,7 +81,7 @@ describe('measurements', () => {
     await expectServerMeasurements([DERIVED_CONTENT]);
   });
 
-  it('blocks muscle and fat above the weight (acceptance check 9)', async () => {
+  it('blocks muscle and fat above the weight', async () => {
     await openProgress();
     await pressButton(FIRST_ENTRY_PROMPT);
 

@@ -7,7 +7,6 @@ import { createCentreFixture } from '@/dev/fixtures/centreFixture';
 import { createLessonFixture } from '@/dev/fixtures/lessonFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { readDocument } from '@/dev/fixtures/readDocument';
-import { getNoonTimezone } from '@/tests/support/lessons/memberLessonScenario';
 import { recordDocumentReads } from '@/tests/support/recordDocumentReads';
 import {
   findButton,
@@ -22,7 +21,7 @@ const GIULIA_MENU_LABEL = 'Actions for Giulia Rinaldi';
 
 /** Opens a lesson that starts in one hour, which Giulia has booked and Marco has not. */
 async function openRoster(lessonOptions = {}, bookingOptions = {}) {
-  const centre = await createCentreFixture({ timezone: getNoonTimezone() });
+  const centre = await createCentreFixture();
   const [giulia, marco, lesson] = await Promise.all([
     createMemberFixture(centre, { name: 'Giulia Rinaldi' }),
     createMemberFixture(centre, { name: 'Marco Greco' }),

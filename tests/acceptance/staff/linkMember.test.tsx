@@ -34,7 +34,7 @@ async function openRegistration() {
   return phone;
 }
 
-describe('acceptance check 2: activation', () => {
+describe('activation', () => {
   it('moves the waiting phone from Pending to Home when staff link the card', async () => {
     const memberPhone = await createTestPhone({ account: member });
     const memberView = await memberPhone.launchApp();

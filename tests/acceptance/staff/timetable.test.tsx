@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { addDays, getCalendarDate, getInstant, getWeekStart } from '@varco/domain/common/calendar';
 import { lessonSchema } from '@varco/domain/lessons/lesson';
 
@@ -12,22 +12,21 @@ import {
   NETWORK_ERROR_MESSAGE,
   pressButton,
   pressDialogButton,
+  selectOption,
 } from '@/tests/support/steps/commonSteps';
 import { selectMenuAction } from '@/tests/support/steps/menuSteps';
-import { launchStaffApp, pressTab, waitForTextRemoval } from '@/tests/support/steps/staffSteps';
-
-const TIMEZONE = 'Europe/Rome';
+import { launchStaffApp, pressTab } from '@/tests/support/steps/staffSteps';
 
 let centre;
 let nextMonday;
 
 beforeEach(async () => {
-  centre = await createCentreFixture({ timezone: TIMEZONE });
-  nextMonday = addDays(getWeekStart(getCalendarDate(Date.now(), TIMEZONE)), 7);
+  centre = await createCentreFixture();
+  nextMonday = addDays(getWeekStart(getCalendarDate(Date.now(), centre.timezone)), 7);
 });
 
 function getMondayStart(weekIndex, time = '09:00') {
-  return getInstant(addDays(nextMonday, 7 * weekIndex), time, TIMEZONE);
+  return getInstant(addDays(nextMonday, 7 * weekIndex), time, centre.timezone);
 }
 
 async function readLessons() {
@@ -61,13 +60,6 @@ async function openEditor(actionName) {
   await pressButton(/Pilates/);
   await selectMenuAction('Lesson actions', actionName);
   await screen.findByText(`${actionName} lesson`);
-}
-
-async function selectOption(label, value) {
-  await pressButton(label);
-  fireEvent(screen.getByTestId('select-wheel'), 'valueChange', value);
-  await pressButton('Done');
-  await waitForTextRemoval('Done');
 }
 
 async function saveWithLostResponse() {

@@ -8,7 +8,7 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createProgrammeFixture } from '@/dev/fixtures/programmeFixture';
 import { readDocument } from '@/dev/fixtures/readDocument';
 import { createDiaryEntryFixtures } from '@/dev/fixtures/recordFixtures';
-import { getNoonTimezone, selectTab } from '@/tests/support/lessons/memberLessonScenario';
+import { selectTab } from '@/tests/support/lessons/memberLessonScenario';
 import {
   findButton,
   launchPhone,
@@ -22,7 +22,7 @@ let exercise;
 let member;
 
 beforeAll(async () => {
-  centre = await createCentreFixture({ timezone: getNoonTimezone() });
+  centre = await createCentreFixture();
 });
 
 beforeEach(async () => {

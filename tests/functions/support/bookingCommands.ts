@@ -83,14 +83,9 @@ function callHandler({ centre, members, lessons }, { name, memberIndex, lessonIn
   }
 }
 
-/** The emulator reports a read in an aborted transaction with a code that the SDK does not retry. */
-function isContentionError(error) {
-  return error.code === GrpcStatus.ABORTED || error.details === 'Transaction is invalid or closed.';
-}
-
 /** The invariants must hold after a refused or aborted call too. */
 function rethrowUnexpectedError(error) {
-  if (!(error instanceof RefusalError) && !isContentionError(error)) throw error;
+  if (!(error instanceof RefusalError) && error.code !== GrpcStatus.ABORTED) throw error;
 }
 
 /** Makes `command.callCount` identical calls at once. */

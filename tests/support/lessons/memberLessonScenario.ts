@@ -7,15 +7,9 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 
 import { launchPhone } from '../steps/commonSteps';
 
-/** Returns a timezone in which the hour is now 12, so that the next hours belong to today. */
-export function getNoonTimezone() {
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return hoursBehindUtc < 0 ? `Etc/GMT${hoursBehindUtc}` : `Etc/GMT+${hoursBehindUtc}`;
-}
-
 /** Creates an active member and a Pilates lesson for 10, by default today in 4 hours. */
 export async function createMemberLessonScenario(lessonOptions = {}) {
-  const centre = await createCentreFixture({ timezone: getNoonTimezone() });
+  const centre = await createCentreFixture();
   const member = await createMemberFixture(centre);
   const startAt = Date.now() + 4 * HOUR_MS;
   const lesson = await createLessonFixture(centre, { startAt, ...lessonOptions });

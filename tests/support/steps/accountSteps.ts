@@ -1,19 +1,23 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import type { Login } from '@/dev/fixtures/accountFixture';
 import type { MemberFixture } from '@/dev/fixtures/memberFixture';
 import { pullToRefresh } from '@/tests/support/pullToRefresh';
 
-import { fillField, findButton, launchPhone, pressButton, pressDialogButton } from './commonSteps';
+import {
+  fillField,
+  findButton,
+  launchPhone,
+  pressButton,
+  pressDialogButton,
+  selectOption,
+} from './commonSteps';
 
 const CODE_LABEL_PREFIX = 'Your registration code: ';
 export const CODE_LABEL_PATTERN = new RegExp(`^${CODE_LABEL_PREFIX}`);
 
-/**
- * Opens Pending or Rejected and waits until the session listeners are attached, because the
- * emulator can drop a write that commits while they attach. A refresh shares their targets.
- */
+/** Opens Pending or Rejected, and returns when no refresh of the session is in progress. */
 export async function launchApplicantPhone(member: MemberFixture) {
   const phone = await launchPhone({ account: member });
   await findButton('Sign out');
@@ -48,9 +52,7 @@ export async function fillMemberDetails(centreId: string) {
   await fillField('Day of birth', '4');
   await fillField('Month of birth', '3');
   await fillField('Year of birth', '1994');
-  await pressButton('Centre');
-  fireEvent(await screen.findByTestId('select-wheel'), 'valueChange', centreId);
-  await pressButton('Done');
+  await selectOption('Centre', centreId);
 }
 
 export async function fillRegistration({ email, password }: Login, centreId: string) {

@@ -1,4 +1,5 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestPhone, type TestPhoneOptions } from '@/tests/support/testPhone';
 
@@ -20,6 +21,18 @@ export async function pressButton(name: string | RegExp) {
 
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Sets a `SelectField`: a native dropdown on Android, and a wheel in a sheet on iOS. */
+export async function selectOption(label: string, value: string) {
+  if (Platform.OS === 'android') {
+    fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+    return;
+  }
+  await pressButton(label);
+  fireEvent(await screen.findByTestId('select-wheel'), 'valueChange', value);
+  await pressButton('Done');
+  await waitFor(() => expect(screen.queryAllByTestId('select-wheel').length).toBe(0));
 }
 
 export async function pressDialogButton(buttonName: string) {

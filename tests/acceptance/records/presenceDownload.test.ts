@@ -25,21 +25,21 @@ beforeEach(async () => {
 
 async function writePresences(presenceCount, syncedAt) {
   const { firestore } = getAdminContext();
-  const batch = firestore.batch();
   const ids = Array.from({ length: presenceCount }, () => randomUUID());
-  for (const id of ids) {
-    batch.create(firestore.doc(`presences/${id}`), {
-      memberId: member.id,
-      centreId: member.centreId,
-      deviceId: member.credential.deviceCode,
-      readerId: 'reader',
-      at: syncedAt,
-      result: 'granted',
-      method: 'tap',
-      syncedAt,
-    });
-  }
-  await batch.commit();
+  await firestore.runTransaction(async (transaction) => {
+    for (const id of ids) {
+      transaction.set(firestore.doc(`presences/${id}`), {
+        memberId: member.id,
+        centreId: member.centreId,
+        deviceId: member.credential.deviceCode,
+        readerId: 'reader',
+        at: syncedAt,
+        result: 'granted',
+        method: 'tap',
+        syncedAt,
+      });
+    }
+  });
   return ids.sort();
 }
 

@@ -39,7 +39,7 @@ async function launchListeningScenario() {
   return scenario;
 }
 
-describe('acceptance check 5: voice command', () => {
+describe('voice command', () => {
   it.each(['Open the door.', 'please open the door'])(
     'opens the nearest reader once for "%s"',
     async (phrase) => {

@@ -19,7 +19,7 @@ async function callAsStaff(centre, functionName, input) {
   await callFunction(await signInClient(centre.staff), functionName, input);
 }
 
-describe('acceptance check 4: disabled device', () => {
+describe('disabled device', () => {
   it('answers a tap on Open with "This phone is disabled" and sends no packet', async () => {
     const { centre, member, transport } = await launchBadge();
     await callAsStaff(centre, 'disableDevice', { deviceId: member.credential.deviceCode });

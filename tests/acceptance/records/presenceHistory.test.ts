@@ -8,8 +8,11 @@ import { createPresenceFixture } from '@/dev/fixtures/presenceFixture';
 import { createReaderFixture } from '@/dev/fixtures/readerFixture';
 import { launchPhone, pressButton } from '@/tests/support/steps/commonSteps';
 
-// UTC+14: the first presence falls in an earlier month in every other timezone.
-const TIMEZONE = 'Pacific/Kiritimati';
+// At UTC+14 and UTC+13, the first presence falls in an earlier month in UTC. The zone whose day
+// is about to end is skipped, so that the month cannot change during the tests.
+const TIMEZONE = ['Pacific/Kiritimati', 'Pacific/Tongatapu'].find(
+  (zone) => DateTime.now().setZone(zone).hour < 23,
+);
 const LAST_MONTH_PRESENCES = [
   { day: 1, hour: 0, minute: 10 },
   { day: 5, hour: 7, minute: 0 },
@@ -34,7 +37,10 @@ beforeAll(async () => {
     const at = lastMonth.set(time).toMillis();
     await createPresenceFixture(member, isReaderDeleted ? deletedReader : reader, { at, result });
   }
-  await getAdminContext().firestore.doc(`readers/${deletedReader.id}`).delete();
+  const { firestore } = getAdminContext();
+  await firestore.runTransaction(async (transaction) => {
+    transaction.delete(firestore.doc(`readers/${deletedReader.id}`));
+  });
 });
 
 beforeEach(async () => {

@@ -16,7 +16,7 @@ async function launchWithStatus(bluetoothStatus) {
   return transport;
 }
 
-describe('acceptance check 11: Bluetooth permission denied', () => {
+describe('Bluetooth permission denied', () => {
   it('shows an explanation and a link to the settings', async () => {
     const transport = await launchWithStatus('permissionDenied');
     expect(await screen.findByText(/Varco uses Bluetooth to find the readers/)).toBeOnTheScreen();

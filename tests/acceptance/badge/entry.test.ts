@@ -20,7 +20,7 @@ jest.mock('expo-haptics', () => ({
 
 beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
-describe('acceptance check 3: opening by tap', () => {
+describe('opening by tap', () => {
   it('opens the -60 dBm reader, shows Opened and lists the presence', async () => {
     const { transport, door } = await launchBadge();
     await pressOpen();
@@ -144,6 +144,8 @@ describe('the result', () => {
 
   it('says so when the presence cannot be stored', async () => {
     const { phone } = await launchBadge();
+    // The session store logs the writes that fail from here on.
+    jest.spyOn(console, 'warn').mockImplementation();
     const storageError = new Error('storage is full');
     jest.spyOn(phone.keyValueStorage, 'setItem').mockRejectedValue(storageError);
     jest.spyOn(phone.keyValueStorage, 'multiSet').mockRejectedValue(storageError);
