@@ -29,7 +29,8 @@ export function FieldTrigger({
   return (
     <FeedbackPressable
       aria-label={label}
-      aria-valuetext={valueText}
+      // Both platforms read a button's value, but ARIA allows no `aria-valuetext` on a button.
+      accessibilityValue={{ text: valueText }}
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.trigger}
