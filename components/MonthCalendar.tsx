@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
-import { controlSize, palette, spacingScale } from '@/theme';
+import { controlSize, spacingScale } from '@/theme';
 
 import { CalendarDay, type DayMarking } from './CalendarDay';
 import { CalendarMonthHeader } from './CalendarMonthHeader';
@@ -14,7 +14,7 @@ const MONDAY_INDEX = 1;
 /** Seven touch targets and the border. On a 320 pt phone this extends into the screen's padding. */
 const MIN_CARD_WIDTH = 7 * controlSize.touchTarget + 2;
 const CALENDAR_THEME: CalendarProps['theme'] = {
-  calendarBackground: palette.card,
+  calendarBackground: 'transparent',
   weekVerticalMargin: 0,
 };
 
@@ -54,6 +54,7 @@ export function MonthCalendar({
   maxDate,
 }: MonthCalendarProps): ReactElement {
   const { t, i18n } = useTranslation();
+  const isWiderThanContent = MIN_CARD_WIDTH > useWindowDimensions().width - 2 * spacingScale.lg;
   const firstDay = DateTime.fromISO(month, { zone: 'utc', locale: i18n.language });
   const lastDay = firstDay.endOf('month');
   const days = Array.from({ length: lastDay.day }, (_, index) => firstDay.plus({ days: index }));
@@ -81,7 +82,7 @@ export function MonthCalendar({
   }
 
   return (
-    <SurfaceCard isPadded={false} style={styles.card}>
+    <SurfaceCard isPadded={false} style={[styles.card, isWiderThanContent && styles.frameless]}>
       <CalendarMonthHeader
         month={firstDay}
         hasPreviousMonth={isSelectable(firstDay.minus({ days: 1 }))}
@@ -112,5 +113,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_CARD_WIDTH,
     paddingBottom: spacingScale.sm,
   },
+  frameless: { borderColor: 'transparent', backgroundColor: 'transparent' },
   grid: { paddingLeft: 0, paddingRight: 0 },
 });
