@@ -5,34 +5,35 @@ import type { ServerContext } from './context';
 import { hasErrorCode } from './hasErrorCode';
 import { RefusalError } from './RefusalError';
 
-/** Refuses with `unauthenticated` if the account is deleted or disabled. */
-export async function fetchEnabledAccount(
+export function findAuthAccount(
   { auth }: ServerContext,
   userId: string,
-): Promise<UserRecord> {
-  const account = await auth.getUser(userId).catch((error: unknown) => {
+): Promise<UserRecord | null> {
+  return auth.getUser(userId).catch((error: unknown) => {
     if (hasErrorCode(error, 'auth/user-not-found')) return null;
     throw error;
   });
-  if (!account || account.disabled) {
-    throw new RefusalError('unauthenticated', `userId=${userId}: no enabled account`);
-  }
-  return account;
+}
+
+function isTokenRevoked(token: DecodedIdToken, account: UserRecord): boolean {
+  const validSince = account.tokensValidAfterTime ? Date.parse(account.tokensValidAfterTime) : 0;
+  return account.disabled || token.auth_time * SECOND_MS < validSince;
 }
 
 /**
  * `onCall` accepts an ID token for up to an hour after a password reset. In that time, a lost staff
- * phone could create a staff account or a reader token that outlasts the reset.
+ * phone could create a staff account or a reader token that outlasts the reset. A deleted account
+ * is left to the authorizers, because it may repeat `deleteAccount`.
  */
 export async function assertTokenNotRevoked(
   context: ServerContext,
   token: DecodedIdToken,
 ): Promise<void> {
-  const { tokensValidAfterTime } = await fetchEnabledAccount(context, token.uid);
-  if (tokensValidAfterTime && token.auth_time * SECOND_MS < Date.parse(tokensValidAfterTime)) {
+  const account = await findAuthAccount(context, token.uid);
+  if (account && isTokenRevoked(token, account)) {
     throw new RefusalError(
       'unauthenticated',
-      `auth_time=${token.auth_time}: before tokensValidAfterTime=${tokensValidAfterTime}`,
+      `userId=${token.uid}: the sign-in at auth_time=${token.auth_time} has been revoked`,
     );
   }
 }

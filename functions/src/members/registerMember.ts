@@ -5,7 +5,7 @@ import { getCalendarDate } from '@varco/domain/common/calendar';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { readCentre } from '../centres/readCentre';
-import { fetchEnabledAccount } from '../common/authAccounts';
+import { findAuthAccount } from '../common/authAccounts';
 import { getCollection, type UserDocument } from '../common/collections';
 import type { CallableContext, SignedInCaller } from '../common/context';
 import { RefusalError } from '../common/RefusalError';
@@ -15,9 +15,11 @@ import { generateRegistrationCode } from './registrationCode';
 type Context = CallableContext<SignedInCaller>;
 type Input = CallableInput<'registerMember'>;
 
+/** Asks Auth, because an ID token stays valid for an hour after its account is deleted. */
 async function fetchAccountEmail(context: Context): Promise<string> {
-  const { uid, email } = await fetchEnabledAccount(context, context.caller.userId);
-  if (!email) throw new RefusalError('unauthenticated', `userId=${uid}: no e-mail address`);
+  const { userId } = context.caller;
+  const email = (await findAuthAccount(context, userId))?.email;
+  if (!email) throw new RefusalError('unauthenticated', `userId=${userId}: no e-mail account`);
   return email;
 }
 

@@ -9,9 +9,13 @@ function postJson(url: string, body: unknown, headers = {}) {
   }).then((response) => response.json());
 }
 
+function getAuthUrl(method: string) {
+  const baseUrl = `http://${getEmulatorHosts().auth}/identitytoolkit.googleapis.com/v1`;
+  return `${baseUrl}/accounts:${method}?key=emulator`;
+}
+
 async function sendAuthRequest(method: string, { email, password }: Login) {
-  const url = `http://${getEmulatorHosts().auth}/identitytoolkit.googleapis.com/v1/accounts:${method}`;
-  const body = await postJson(`${url}?key=emulator`, { email, password, returnSecureToken: true });
+  const body = await postJson(getAuthUrl(method), { email, password, returnSecureToken: true });
   if (body.error) throw new Error(`${method}: ${body.error.message}`);
   return { userId: body.localId, idToken: body.idToken };
 }
@@ -31,6 +35,9 @@ export async function fetchAgedIdToken(login: Login, signInAgeSeconds: number) {
   const [header, payload] = (await fetchIdToken(login)).split('.');
   const claims = JSON.parse(Buffer.from(payload, 'base64url').toString());
   claims.auth_time -= signInAgeSeconds;
+  // The password must be as old, or the sign-in would count as revoked.
+  const changes = { localId: claims.sub, validSince: String(claims.auth_time) };
+  await postJson(getAuthUrl('update'), changes, { Authorization: 'Bearer owner' });
   return `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.`;
 }
 
