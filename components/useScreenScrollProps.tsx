@@ -22,7 +22,7 @@ export interface ScreenScrollOptions {
 
 type ScreenScrollProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl'
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'
 >;
 
 export function useScreenScrollProps({
@@ -46,6 +46,8 @@ export function useScreenScrollProps({
   return {
     contentContainerStyle: [styles.content, { paddingBottom }, contentStyle],
     keyboardShouldPersistTaps: 'handled',
+    // Lets a hardware keyboard scroll a screen that contains no control.
+    tabIndex: 0,
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}

@@ -18,7 +18,7 @@ export const errors: typeof source = {
   invalidSignature: 'Impossibile verificare il badge di questo telefono.',
   invalidStatusTransition: 'Lo stato di questo iscritto è appena cambiato. Controlla e riprova.',
   lessonCancelled: 'Questa lezione è stata annullata.',
-  lessonFull: 'Lezione al completo',
+  lessonFull: 'Al completo',
   lessonStarted: 'Questa lezione è già iniziata.',
   memberNotActive: 'Questa iscrizione non è attiva.',
   networkUnavailable: 'Server non raggiungibile. Controlla la connessione e riprova.',
