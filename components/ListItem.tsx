@@ -6,6 +6,7 @@ import { controlSize, type PaletteColor, spacingScale } from '@/theme';
 import { AppText } from './AppText';
 import { FeedbackPressable } from './FeedbackPressable';
 import { Icon } from './Icon';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListItemProps {
   title: string;
@@ -36,11 +37,12 @@ export function ListItem({
   onPress,
   accessibilityLabel,
 }: ListItemProps): ReactElement {
-  const rowStyle = [styles.row, isPadded && styles.padded];
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isPadded && styles.padded, isLargeText && styles.wrappedRow];
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
@@ -74,4 +76,7 @@ const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.md },
   text: { flex: 1 },
   footer: { flexDirection: 'row', marginTop: spacingScale.xs },
+  // A wide `trailing` moves to its own line, instead of leaving the title no room.
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { flexBasis: '50%' },
 });

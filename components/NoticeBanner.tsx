@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { TextLink, type TextLinkProps } from './TextLink';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 const FILL_OPACITY = 0.1;
 
@@ -46,6 +47,7 @@ export function NoticeBanner({
   style,
 }: NoticeBannerProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
   const toneStyle = {
     backgroundColor: getToneColor(tone, FILL_OPACITY),
@@ -53,9 +55,21 @@ export function NoticeBanner({
   };
 
   return (
-    <View style={[styles.banner, toneStyle, onDismiss && styles.dismissible, style]}>
+    <View
+      style={[
+        styles.banner,
+        toneStyle,
+        onDismiss && styles.dismissible,
+        isLargeText && styles.wrapped,
+        style,
+      ]}
+    >
       <Icon name={icon} color={tone} />
-      <AppText role="alert" variant="caption" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="caption"
+        style={[styles.message, isLargeText && styles.wideMessage]}
+      >
         {renderMessage(message, emphasis)}
       </AppText>
       {action && <TextLink color={tone} {...action} />}
@@ -78,4 +92,6 @@ const styles = StyleSheet.create({
   },
   dismissible: { paddingEnd: spacingScale.xs },
   message: { flex: 1, paddingVertical: spacingScale.md },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  wideMessage: { flexBasis: '60%' },
 });

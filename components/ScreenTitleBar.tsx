@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The bar does not scroll, so unbounded text would leave no room for the content. */
-const MAX_FONT_SCALE = 1.4;
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface ScreenTitleBarProps {
   title: string;
@@ -28,7 +28,7 @@ function renderCaption(caption: string | undefined): ReactElement | null {
       variant="caption"
       color="textSecondary"
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
     >
       {caption}
     </AppText>
@@ -53,7 +53,7 @@ export function ScreenTitleBar({
           role="heading"
           variant={onBack ? 'subheading' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { FeedbackPressable } from './FeedbackPressable';
 import { Icon } from './Icon';
 import { SurfaceCard } from './SurfaceCard';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string | number> {
   /** Names the group for screen readers; not drawn. */
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   labelStyle,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<ReadonlyMap<Value, number>>(new Map());
   const selectedOffset = offsetsByValue.get(value) ?? 0;
@@ -68,7 +70,13 @@ export function SegmentedControl<Value extends string | number>({
                 onLayout={({ nativeEvent }) => storeOffset(option.value, nativeEvent.layout.x)}
                 style={styles.segment}
               >
-                <View style={[styles.indicator, isSelected && styles.selected]}>
+                <View
+                  style={[
+                    styles.indicator,
+                    isLargeText && styles.wideIndicator,
+                    isSelected && styles.selected,
+                  ]}
+                >
                   {option.errorLabel ? (
                     <View style={styles.errorIcon}>
                       <Icon name="alert-circle" size={14} color="danger" />
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.xs,
     borderRadius: cornerRadius.field - spacingScale.xs,
   },
+  wideIndicator: { paddingHorizontal: spacingScale.md },
   errorIcon: { marginStart: spacingScale.xs, marginEnd: -spacingScale.xs },
   selected: { backgroundColor: getToneFill('accent') },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FeedbackPressable } from '@/components/FeedbackPressable';
 import { SurfaceCard } from '@/components/SurfaceCard';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { getUnitSuffix, useProgressFormatter } from '@/hooks/progress/useProgressFormatter';
 import { cornerRadius, palette, spacingScale } from '@/theme';
 
@@ -21,6 +22,7 @@ interface MetricTileProps {
 
 export function MetricTile({ series, isSelected, onPress }: MetricTileProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatMetricNumber, formatMetricValue, formatChange } = useProgressFormatter();
   const { metric, latestValue, change } = series;
   const color = palette[METRIC_TONES[metric]];
@@ -38,7 +40,7 @@ export function MetricTile({ series, isSelected, onPress }: MetricTileProps): Re
       aria-selected={isSelected}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={tileStyles.cell}
+      style={[tileStyles.cell, isLargeText && tileStyles.fullWidthCell]}
     >
       <SurfaceCard isPadded={false} style={[tileStyles.card, isSelected && { borderColor: color }]}>
         <View style={styles.nameRow}>

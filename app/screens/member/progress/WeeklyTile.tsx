@@ -10,6 +10,7 @@ import { FeedbackPressable } from '@/components/FeedbackPressable';
 import { Icon } from '@/components/Icon';
 import { LoadingPlaceholder } from '@/components/LoadingPlaceholder';
 import { SurfaceCard } from '@/components/SurfaceCard';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { getUnitSuffix } from '@/hooks/progress/useProgressFormatter';
 import type { WeeklySeries } from '@/hooks/progress/useWeeklySeries';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,6 +31,7 @@ interface WeeklyTileProps extends RangeControlProps {
 /** Shows the latest weeks, and opens the chart of the whole range. */
 export function WeeklyTile({ series, ...rangeProps }: WeeklyTileProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatNumber } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { metric, points, source } = series;
@@ -39,7 +41,7 @@ export function WeeklyTile({ series, ...rangeProps }: WeeklyTileProps): ReactEle
 
   if (source.isLoading) {
     return (
-      <View style={tileStyles.cell}>
+      <View style={[tileStyles.cell, isLargeText && tileStyles.fullWidthCell]}>
         <LoadingPlaceholder height={148} borderRadius={cornerRadius.card} />
       </View>
     );
@@ -49,7 +51,7 @@ export function WeeklyTile({ series, ...rangeProps }: WeeklyTileProps): ReactEle
   const caption = t(hasFullHistory ? 'progress.weekly.thisWeek' : 'progress.weekly.notLoaded');
 
   return (
-    <View style={tileStyles.cell}>
+    <View style={[tileStyles.cell, isLargeText && tileStyles.fullWidthCell]}>
       <FeedbackPressable
         disabled={!hasFullHistory}
         accessibilityHint={t('progress.weekly.expandHint')}

@@ -6,5 +6,6 @@ import { spacingScale } from '@/theme';
 export const tileStyles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.md },
   cell: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthCell: { flexBasis: '100%' },
   card: { flexGrow: 1, paddingHorizontal: 14, paddingVertical: spacingScale.md },
 });

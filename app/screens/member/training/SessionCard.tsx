@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { RadialGlow } from '@/components/RadialGlow';
 import { SurfaceCard } from '@/components/SurfaceCard';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { spacingScale } from '@/theme';
 
 interface SessionCardProps {
@@ -24,11 +25,13 @@ export function SessionCard({
   trailing,
   children,
 }: SessionCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <SurfaceCard tone={isHighlighted ? 'accent' : undefined}>
       {isHighlighted && <RadialGlow centerX="0%" centerY="0%" radiusX="90%" radiusY="160%" />}
-      <View style={styles.header}>
-        <View style={styles.text}>
+      <View style={[styles.header, isLargeText && styles.wrapped]}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
           <AppText variant="overline" color={isHighlighted ? 'accentLight' : 'textMuted'}>
             {overline}
           </AppText>
@@ -49,4 +52,6 @@ export function SessionCard({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
   text: { flex: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 
-import { setTableStyles } from './setTableStyles';
+import { MAX_TABLE_FONT_SCALE, setTableStyles } from './setTableStyles';
 
 const COLUMNS = [
   { name: 'set', style: setTableStyles.numberColumn },
@@ -27,6 +27,7 @@ export function SetTableHeader(): ReactElement {
           isCentered
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
           style={style}
         >
           {t(`workout.columns.${name}`)}

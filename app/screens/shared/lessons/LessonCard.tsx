@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { StatusChip, type StatusChipProps } from '@/components/StatusChip';
 import { SurfaceCard } from '@/components/SurfaceCard';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacingScale, type Tone } from '@/theme';
 
@@ -28,12 +29,13 @@ export function LessonCard({
   children,
 }: LessonCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatTime } = useFormatter();
   const isCancelled = lesson.state === 'cancelled';
   const color = isMuted || isCancelled ? 'textMuted' : 'textPrimary';
 
   return (
-    <SurfaceCard tone={tone} style={styles.card}>
+    <SurfaceCard tone={tone} style={[styles.card, isLargeText && styles.wrapped]}>
       <View style={styles.schedule}>
         <AppText variant="subheading" color={color} isTabular>
           {formatTime(lesson.startAt)}
@@ -42,7 +44,7 @@ export function LessonCard({
           {t('lessons.duration', { minutes: lesson.durationMin })}
         </AppText>
       </View>
-      <View style={styles.details}>
+      <View style={[styles.details, isLargeText && styles.fullWidth]}>
         <View style={styles.titleRow}>
           <AppText
             variant="subheading"
@@ -75,4 +77,6 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   cancelledTitle: { textDecorationLine: 'line-through' },
+  wrapped: { flexWrap: 'wrap' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { ScreenTitleBar } from '@/components/ScreenTitleBar';
+import { MAX_TITLE_FONT_SCALE, ScreenTitleBar } from '@/components/ScreenTitleBar';
 import { TextLink } from '@/components/TextLink';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import type { WeekSelection } from '@/hooks/lessons/useWeekSelection';
@@ -32,7 +32,12 @@ export function WeekTitleBar({ title, selection, actions }: WeekTitleBarProps): 
   return (
     <View style={styles.bar}>
       <View style={styles.weekRow}>
-        <AppText variant="caption" color="textSecondary" style={styles.week}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.week}
+        >
           {weekText}
         </AppText>
         {selectedDate !== today && (

@@ -8,6 +8,7 @@ import { DecisionButtons } from '@/app/screens/staff/shared/DecisionButtons';
 import { RegistrationCodeText } from '@/app/screens/staff/shared/RegistrationCodeText';
 import type { ActionButtonProps } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useDeviceActivation } from '@/hooks/members/useDeviceActivation';
 import { cornerRadius, palette, spacingScale } from '@/theme';
 
@@ -25,6 +26,7 @@ export function PendingDeviceActions({
   disableButton,
 }: PendingDeviceActionsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const activation = useDeviceActivation(device, activeDevice);
 
   if (member.status !== 'active') {
@@ -38,8 +40,12 @@ export function PendingDeviceActions({
   }
   return (
     <>
-      <View style={styles.codePanel}>
-        <AppText variant="caption" color="textSecondary" style={styles.instruction}>
+      <View style={[styles.codePanel, isLargeText && styles.wrapped]}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={[styles.instruction, isLargeText && styles.fullWidth]}
+        >
           {t('members.devices.compareCode')}
         </AppText>
         <RegistrationCodeText code={member.registrationCode} />
@@ -66,4 +72,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.raised,
   },
   instruction: { flex: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { TextField } from '@/components/TextField';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { useItemField, type ItemFieldOptions } from '@/hooks/programmes/useItemField';
 import { spacingScale } from '@/theme';
 
 export function ProgrammeItemFields(props: ItemFieldOptions): ReactElement {
+  const isLargeText = useIsLargeText();
   const sets = useItemField(props, 'sets', 'reps');
   const reps = useItemField(props, 'reps', 'loadKg');
   const load = useItemField(props, 'loadKg', 'restSec');
@@ -15,7 +17,7 @@ export function ProgrammeItemFields(props: ItemFieldOptions): ReactElement {
   return (
     <>
       <View style={styles.fields}>
-        <View style={styles.pair}>
+        <View style={[styles.pair, isLargeText && styles.fullWidth]}>
           <TextField {...sets.inputProps} keyboardType="number-pad" style={styles.field} />
           <TextField
             {...reps.inputProps}
@@ -25,7 +27,7 @@ export function ProgrammeItemFields(props: ItemFieldOptions): ReactElement {
             style={[styles.field, styles.repsField]}
           />
         </View>
-        <View style={styles.pair}>
+        <View style={[styles.pair, isLargeText && styles.fullWidth]}>
           <TextField
             {...load.inputProps}
             keyboardType="decimal-pad"
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
   },
   field: { flex: 1 },
   repsField: { minWidth: 88 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '@/components/ActionButton';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { spacingScale } from '@/theme';
 
 interface DecisionButtonsProps {
@@ -14,8 +15,10 @@ export function DecisionButtons({
   rejectButton,
   acceptButton,
 }: DecisionButtonsProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <ActionButton
         variant="danger"
         size="compact"
@@ -25,7 +28,7 @@ export function DecisionButtons({
       <ActionButton
         size="compact"
         isDisabled={rejectButton.isLoading}
-        style={styles.acceptButton}
+        style={!isLargeText && styles.acceptButton}
         {...acceptButton}
       />
     </View>
@@ -35,4 +38,5 @@ export function DecisionButtons({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacingScale.md },
   acceptButton: { flex: 1 },
+  column: { gap: spacingScale.md },
 });
