@@ -7,6 +7,7 @@ import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface EmptyViewProps {
   icon: IconName;
@@ -26,10 +27,17 @@ export function EmptyView({
   action,
   style,
 }: EmptyViewProps): ReactElement {
+  const isCompact = useIsShortWindow();
+
   return (
-    <View style={[styles.container, style]}>
-      <IconTile icon={icon} tone={tone} size="large" />
-      <AppText role="heading" variant="heading" isCentered style={styles.column}>
+    <View style={[styles.container, isCompact && styles.compact, style]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 'regular' : 'large'} />
+      <AppText
+        role="heading"
+        variant={isCompact ? 'subheading' : 'heading'}
+        isCentered
+        style={styles.column}
+      >
         {title}
       </AppText>
       {message ? (
@@ -51,6 +59,7 @@ const styles = StyleSheet.create({
     padding: spacingScale.xl,
     paddingTop: spacingScale.xxl,
   },
+  compact: { gap: spacingScale.sm, padding: spacingScale.lg, paddingTop: spacingScale.lg },
   column: { width: '100%', maxWidth: 340 },
   action: { marginTop: spacingScale.sm },
 });

@@ -9,7 +9,7 @@ export const badge: typeof source = {
   disabled: 'Disattivato',
   tapHint: 'Tocca Apri per entrare',
   sendingHint: 'Tieni il telefono vicino al lettore',
-  searchTitle: 'Ancora nessun lettore vicino',
+  searchTitle: 'Nessun lettore vicino',
   searchHint: 'Avvicinati all’ingresso',
   readers: {
     title: 'Lettori nelle vicinanze',

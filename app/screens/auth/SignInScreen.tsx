@@ -1,7 +1,7 @@
 import { signInFormSchema } from '@varco/domain/accounts/signInForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { PASSWORD_FIELD_PROPS } from '@/app/screens/shared/passwordFieldProps';
@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { RadialGlow } from '@/components/RadialGlow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TextLink } from '@/components/TextLink';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useAccountActions } from '@/hooks/useAccountActions';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -20,15 +21,12 @@ import { spacingScale } from '@/theme';
 
 import { EmailField } from './EmailField';
 
-/** Below this height the full-size logo and title would push Sign in off the screen. */
-const COMPACT_HEIGHT_PT = 660;
-
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useAccountActions();
   const form = useSchemaForm(signInFormSchema, { email: '', password: '' });
   const submission = useFormSubmission(form, signIn);
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT_PT;
+  const isCompact = useIsShortWindow();
 
   return (
     <ScrollScreen

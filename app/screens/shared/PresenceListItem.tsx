@@ -45,7 +45,7 @@ export function PresenceListItem({
       leading={
         <IconTile icon={METHOD_ICONS[presence.method]} tone={isDenied ? 'danger' : 'success'} />
       }
-      trailing={
+      footer={
         status !== 'synced' && (
           <StatusChip label={t(`visits.status.${status}`)} {...STATUS_CHIPS[status]} />
         )
