@@ -52,6 +52,6 @@ export function SessionCard({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.md },
   text: { flex: 1 },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   fullWidth: { flexBasis: '100%' },
 });
