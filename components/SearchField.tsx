@@ -26,7 +26,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
       trailingButton={
         value !== '' && (
           <IconButton

@@ -18,7 +18,7 @@ export function ProgrammeItemFields(props: ItemFieldOptions): ReactElement {
     <>
       <View style={styles.fields}>
         <View style={[styles.pair, isLargeText && styles.fullWidth]}>
-          <TextField {...sets.inputProps} keyboardType="number-pad" style={styles.field} />
+          <TextField {...sets.inputProps} inputMode="numeric" style={styles.field} />
           <TextField
             {...reps.inputProps}
             keyboardType="numbers-and-punctuation"
@@ -30,11 +30,11 @@ export function ProgrammeItemFields(props: ItemFieldOptions): ReactElement {
         <View style={[styles.pair, isLargeText && styles.fullWidth]}>
           <TextField
             {...load.inputProps}
-            keyboardType="decimal-pad"
+            inputMode="decimal"
             placeholder="–"
             style={styles.field}
           />
-          <TextField {...rest.inputProps} keyboardType="number-pad" style={styles.field} />
+          <TextField {...rest.inputProps} inputMode="numeric" style={styles.field} />
         </View>
       </View>
       {[sets, reps, load, rest].map(

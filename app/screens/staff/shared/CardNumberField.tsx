@@ -23,7 +23,7 @@ export function CardNumberField({ form }: CardNumberFieldProps): ReactElement {
       autoCorrect={false}
       // Card numbers can contain letters, which a number pad lacks.
       keyboardType="numbers-and-punctuation"
-      enterKeyHint="go"
+      returnKeyType="go"
       onSubmitEditing={form.submitForm}
     />
   );

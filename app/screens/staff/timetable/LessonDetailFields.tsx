@@ -25,7 +25,7 @@ export function LessonDetailFields({ form, roomCheck }: LessonDetailFieldsProps)
   } as const;
   const numberProps = {
     control,
-    keyboardType: 'number-pad',
+    inputMode: 'numeric',
     returnKeyType: 'done',
     style: styles.column,
   } as const;
