@@ -80,6 +80,12 @@ describe('saveReader', () => {
 
     await expectRefusal(saveReader({ id: reader.id }), 'notFound');
   });
+
+  it('refuses a reader that another centre has deleted', async () => {
+    await deleteReader();
+
+    await expectRefusal(saveReader({ id: reader.id }, await createCentreFixture()), 'notFound');
+  });
 });
 
 describe('deleteReader', () => {
