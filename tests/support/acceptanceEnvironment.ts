@@ -1,5 +1,15 @@
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
+import {
+  Animated,
+  FlatList,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  RefreshControl,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 
 import { closeAdminClients } from '@/dev/fixtures/adminContext';
 
@@ -16,5 +26,18 @@ beforeEach(() => {
 
 // React captures a stack for each element that it creates. Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+
+// React Native loads a component on first access. With an empty Jest cache, transpiling these
+// during the first render would block the event loop for longer than the app's request timeout.
+void [
+  Animated.View,
+  FlatList,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  RefreshControl,
+  ScrollView,
+  TextInput,
+];
 
 afterAll(closeAdminClients);
