@@ -24,6 +24,7 @@ test('opening the door and the list of visits', async ({ phone, recorder, t }) =
   await recorder.captureScreen('visits', t('visits.historyTitle'));
   await phone.navigateBack();
 
+  await phone.scrollToText(t('badge.active'));
   await phone.tapButton(t('badge.open'));
   await recorder.captureToast('opened', t('badge.result.granted'));
   await phone.waitForText(t('visits.status.refused'));

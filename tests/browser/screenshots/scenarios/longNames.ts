@@ -1,3 +1,5 @@
+import { getBookingId } from '@varco/domain/lessons/booking';
+
 import { createLessonFixture } from '@/dev/fixtures/lessonFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createPresenceFixture } from '@/dev/fixtures/presenceFixture';
@@ -30,6 +32,8 @@ test('long names, a denied entry and deleted records', async ({ centre, phone, r
   await recorder.captureScreen('roster-picker', name);
   await phone.tapRow(name);
   await recorder.captureToast('roster-booked', t('roster.booking.success', { name }));
+  await recorder.captureScreen('roster');
+  await deleteDocument(`bookings/${getBookingId(lesson.id, member.id)}`);
   await deleteDocument(`lessons/${lesson.id}`);
   await recorder.captureScreen('lesson-not-found', t('roster.notFoundTitle'));
   await phone.navigateBack();

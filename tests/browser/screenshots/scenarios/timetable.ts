@@ -15,7 +15,7 @@ test('the timetable, a past roster and the lesson editor', async ({ phone, recor
   await recorder.captureScreen('lesson-menu', t('roster.duplicate'));
   await phone.tapRow(t('roster.duplicate'));
   await recorder.captureScreen('editor', t('timetable.editor.duplicateTitle'));
-  await recorder.captureSection('editor-schedule', t('timetable.fields.time'));
+  await recorder.captureSection('editor-details', t('timetable.fields.duration'));
   await phone.tapButton(t('timetable.fields.date'));
   await recorder.captureSection('editor-calendar', /^15$/);
 });

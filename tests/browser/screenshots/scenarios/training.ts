@@ -16,7 +16,7 @@ test('the programme, an exercise and the diary', async ({ phone, recorder, t }) 
   await recorder.captureScreen('diary', t('diary.historyTitle'));
   await phone.tapButton(t('common.previousMonth'));
   await phone.tapRow(/\d\skg/);
-  await recorder.captureScreen('past-workout', t('diary.summary.edit'));
+  await recorder.captureScreen('past-workout', t('diary.summary.delete'));
 
   await phone.switchAccount(TEST_LOGINS.newMember);
   await recorder.captureSection('no-visits', t('visits.empty.history.title'));

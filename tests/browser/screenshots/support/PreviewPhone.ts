@@ -63,6 +63,12 @@ export class PreviewPhone {
   async waitUntilLoaded() {
     const name = this.t('common.loading');
     await expect(this.page.getByRole('progressbar', { name })).toHaveCount(0);
+    // An image outside the viewport loads lazily, so it may never complete.
+    await this.page.waitForFunction(() =>
+      [...document.images]
+        .filter((image) => image.checkVisibility())
+        .every((image) => image.complete || image.getBoundingClientRect().top > innerHeight),
+    );
   }
 
   private locateText(text: AccessibleName) {
