@@ -6,7 +6,7 @@ test('registrations and members', async ({ phone, recorder, t }) => {
   await phone.switchAccount(TEST_LOGINS.staff);
   await phone.tapRow('Luca Bianchi');
   await phone.fillField(t('members.registrations.cardNumberLabel'), '0048 2391');
-  await recorder.captureScreen('registrations');
+  await recorder.captureScreen('registrations', 'Niccolò Ferri');
   await recorder.captureSection('new-phones', 'Niccolò Ferri');
 
   await phone.selectTab(t('navigation.members'));
