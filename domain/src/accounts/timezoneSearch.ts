@@ -1,5 +1,4 @@
 import { normalizeSearchText } from '../common/searchText';
-
 // Hermes has no `Intl.supportedValuesOf`. This is the TZ column of zone.tab in IANA's tzdata 2025b.
 import timezones from './timezones.json';
 
