@@ -22,14 +22,15 @@ import type { AppServices } from '@/sync/AppServices';
 // `App` hides the splash screen once it has something to show.
 void preventAutoHideAsync();
 
+const networkMonitor = createNetInfoNetworkMonitor();
 const services: AppServices = {
   firebase: createFirebaseClients(readFirebaseSettings(), createAuthPersistence(AsyncStorage)),
   deviceInfo: getDeviceInfo(),
   keyValueStorage: AsyncStorage,
   secureStorage: createExpoSecureStorage(),
-  networkMonitor: createNetInfoNetworkMonitor(),
+  networkMonitor,
   readerTransport: createBleReaderTransport(AsyncStorage),
-  speechRecognizer: createExpoSpeechRecognizer(),
+  speechRecognizer: createExpoSpeechRecognizer(networkMonitor),
   speechSynthesizer: createExpoSpeechSynthesizer(),
   headsetTrigger: createExpoHeadsetTrigger(),
   linkSource: createSystemLinkSource(),

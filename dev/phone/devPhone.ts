@@ -115,7 +115,9 @@ export async function createDevPhone({
       ...(hasRealAudio ? createHeadsetAdapters() : headsetFakes),
       firebase,
       networkMonitor,
-      speechRecognizer: hasRealAudio ? createExpoSpeechRecognizer() : speechRecognizer,
+      speechRecognizer: hasRealAudio
+        ? createExpoSpeechRecognizer(networkMonitor)
+        : speechRecognizer,
       deviceInfo: { ...getDeviceInfo(), ...(language && { languageTags: [language] }) },
       readerTransport: hasRealBluetooth
         ? createBleReaderTransport(storage.keyValueStorage)

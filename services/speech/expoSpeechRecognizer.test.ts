@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { FakeNetworkMonitor } from '@/dev/fakes/FakeNetworkMonitor';
+
 import { createExpoSpeechRecognizer } from './expoSpeechRecognizer';
 
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
@@ -10,10 +12,12 @@ jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} })
 const PLAYBACK_CATEGORY = { category: 'playback', categoryOptions: [], mode: 'default' };
 
 let events;
+let networkMonitor;
 let speechModule;
 
 beforeEach(() => {
   events = new EventEmitter();
+  networkMonitor = new FakeNetworkMonitor();
   speechModule = Object.assign(ExpoSpeechRecognitionModule, {
     addListener(eventName, listener) {
       events.on(eventName, listener);
@@ -44,7 +48,7 @@ function startRecognition(overrides = {}) {
     onVolumeChange: jest.fn(),
     ...overrides,
   };
-  const pendingFailure = createExpoSpeechRecognizer().recognizeSpeech(request);
+  const pendingFailure = createExpoSpeechRecognizer(networkMonitor).recognizeSpeech(request);
 
   function endRecognition() {
     events.emit('end');
@@ -61,16 +65,27 @@ function emitResult(transcript, isFinal = false) {
 describe('the permission', () => {
   it.each(['granted', 'denied', 'undetermined'])('is read as %s', async (status) => {
     speechModule.getPermissionsAsync.mockResolvedValue({ status });
-    expect(await createExpoSpeechRecognizer().getPermission()).toBe(status);
+    expect(await createExpoSpeechRecognizer(networkMonitor).getPermission()).toBe(status);
   });
 
   it('is the answer to the system prompt', async () => {
     speechModule.requestPermissionsAsync.mockResolvedValue({ status: 'denied' });
-    expect(await createExpoSpeechRecognizer().requestPermission()).toBe('denied');
+    expect(await createExpoSpeechRecognizer(networkMonitor).requestPermission()).toBe('denied');
   });
 });
 
 describe('a request', () => {
+  it('requires on-device recognition with no connection', () => {
+    networkMonitor.setConnected(false);
+    startRecognition();
+    expect(speechModule.start.mock.lastCall[0].requiresOnDeviceRecognition).toBe(true);
+  });
+
+  it('allows the speech service with a connection', () => {
+    startRecognition();
+    expect(speechModule.start.mock.lastCall[0].requiresOnDeviceRecognition).toBe(false);
+  });
+
   it('starts continuous recognition, biased towards the expected phrases', () => {
     startRecognition();
     expect(speechModule.start.mock.calls[0][0]).toMatchObject({

@@ -6,6 +6,7 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import type { NetworkMonitor } from '../network/NetworkMonitor';
 import type { RecognitionFailure, RecognitionRequest, SpeechRecognizer } from './SpeechRecognizer';
 
 const VOLUME_INTERVAL_MS = 100;
@@ -32,7 +33,10 @@ function getRecognitionFailure(errorCode: string): RecognitionFailure | null {
   }
 }
 
-function runRecognition(request: RecognitionRequest): Promise<RecognitionFailure | null> {
+function runRecognition(
+  request: RecognitionRequest,
+  isConnected: boolean,
+): Promise<RecognitionFailure | null> {
   const { signal } = request;
 
   return new Promise((resolve) => {
@@ -86,6 +90,8 @@ function runRecognition(request: RecognitionRequest): Promise<RecognitionFailure
     speechModule.start({
       lang: request.locale,
       contextualStrings: request.expectedPhrases,
+      // The on-device model may lack `lang`, so it is required only when no service is reachable.
+      requiresOnDeviceRecognition: !isConnected,
       // Without `continuous`, iOS stops after 3 s of silence.
       continuous: true,
       interimResults: true,
@@ -107,22 +113,27 @@ function restoreAudioSession(category: SetCategoryOptions, shouldStayActive: boo
   }
 }
 
-async function recognizeSpeech(request: RecognitionRequest): Promise<RecognitionFailure | null> {
+async function recognizeSpeech(
+  request: RecognitionRequest,
+  isConnected: boolean,
+): Promise<RecognitionFailure | null> {
   if (request.signal.aborted) return null;
   if (Platform.OS === 'android') {
     // Android has no error code for a missing recognition service.
-    return speechModule.isRecognitionAvailable() ? runRecognition(request) : 'unavailable';
+    return speechModule.isRecognitionAvailable()
+      ? runRecognition(request, isConnected)
+      : 'unavailable';
   }
   const previousCategory = speechModule.getAudioSessionCategoryAndOptionsIOS();
-  const failure = await runRecognition(request);
+  const failure = await runRecognition(request, isConnected);
   restoreAudioSession(previousCategory, request.shouldKeepAudioSession);
   return failure;
 }
 
-export function createExpoSpeechRecognizer(): SpeechRecognizer {
+export function createExpoSpeechRecognizer(networkMonitor: NetworkMonitor): SpeechRecognizer {
   return {
     getPermission: async () => (await speechModule.getPermissionsAsync()).status,
     requestPermission: async () => (await speechModule.requestPermissionsAsync()).status,
-    recognizeSpeech,
+    recognizeSpeech: (request) => recognizeSpeech(request, networkMonitor.isConnected()),
   };
 }
