@@ -9,6 +9,9 @@ const SERVER_DIRECTORIES = [
 ];
 const IGNORED_DIRECTORIES = ['benchmarks', 'tests/browser', ...SERVER_DIRECTORIES];
 
+// `npm test` runs this file before the others, while the emulators are empty.
+const FIRST_DAY_TEST = '<rootDir>/tests/acceptance/centre/firstDay.test.ts';
+
 // Name prefixes of the packages that ship ES modules, Flow or TypeScript.
 const UNTRANSPILED_PACKAGES = [
   '@expo',
@@ -30,7 +33,7 @@ function getTestGlobs(directories) {
   return directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`);
 }
 
-function createPhoneProject(platform, testMatch) {
+function createPhoneProject(platform, testMatch, ignoredPaths = []) {
   return {
     ...sharedOptions,
     displayName: platform,
@@ -45,6 +48,7 @@ function createPhoneProject(platform, testMatch) {
     testPathIgnorePatterns: [
       '/node_modules/',
       ...IGNORED_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+      ...ignoredPaths,
     ],
   };
 }
@@ -61,7 +65,8 @@ module.exports = {
   workerIdleMemoryLimit: '800MB',
   projects: [
     { ...sharedOptions, displayName: 'node', testMatch: getTestGlobs(SERVER_DIRECTORIES) },
-    createPhoneProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    { ...createPhoneProject('ios', [FIRST_DAY_TEST]), displayName: 'firstDay' },
+    createPhoneProject('ios', ['<rootDir>/**/*.test.{ts,tsx}'], [FIRST_DAY_TEST]),
     createPhoneProject('android', getTestGlobs(['tests/acceptance'])),
   ],
 };
