@@ -49,7 +49,9 @@ describe('createLessons', () => {
   }
 
   it('repeats at the same local time across a daylight-saving change', async () => {
-    const lessons = await createLessons(centre.staff);
+    const romeCentre = await createCentreFixture({ timezone: 'Europe/Rome' });
+
+    const lessons = await createLessons(romeCentre.staff);
 
     expect(lessons.map(({ startAt }) => startAt)).toEqual([
       Date.parse('2027-03-23T18:00+01:00'),
