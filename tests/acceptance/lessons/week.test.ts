@@ -7,7 +7,6 @@ import { createLessonFixture } from '@/dev/fixtures/lessonFixture';
 import {
   createMemberLessonScenario,
   launchLessons,
-  selectTab,
 } from '@/tests/support/lessons/memberLessonScenario';
 import {
   findButton,
@@ -15,6 +14,7 @@ import {
   NETWORK_ERROR_MESSAGE,
   pressButton,
 } from '@/tests/support/steps/commonSteps';
+import { pressTab } from '@/tests/support/steps/staffSteps';
 import { signInClient } from '@/tests/support/testClients';
 
 let centre;
@@ -32,7 +32,7 @@ describe('the week', () => {
     await launchLessons(member);
     await screen.findByText('Yoga');
 
-    await selectTab('My bookings');
+    await pressTab('My bookings');
 
     await waitFor(() => expect(screen.queryByText('Yoga')).toBeNull());
     expect(screen.getByText('Pilates')).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe('a notice', () => {
     await createMovedBooking('Boxing');
 
     await phone.launchApp();
-    await selectTab('Lessons');
+    await pressTab('Lessons');
 
     await screen.findByText(/^Boxing was moved/);
     expect(screen.queryByText(/^Yoga was moved/)).toBeNull();
@@ -112,7 +112,7 @@ describe('the next booking on Badge', () => {
   it('opens its day in Lessons', async () => {
     await launchLessons(member);
     await pressButton('Next week');
-    await selectTab('Badge');
+    await pressTab('Badge');
 
     await pressButton('Pilates');
 

@@ -8,13 +8,13 @@ import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createProgrammeFixture } from '@/dev/fixtures/programmeFixture';
 import { readDocument } from '@/dev/fixtures/readDocument';
 import { createDiaryEntryFixtures } from '@/dev/fixtures/recordFixtures';
-import { selectTab } from '@/tests/support/lessons/memberLessonScenario';
 import {
   findButton,
   launchPhone,
   pressButton,
   pressDialogButton,
 } from '@/tests/support/steps/commonSteps';
+import { pressTab } from '@/tests/support/steps/staffSteps';
 import { buildProgrammeDay, buildSet } from '@/tests/support/training/trainingData';
 
 let centre;
@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 async function launchTraining() {
   const phone = await launchPhone({ account: member });
-  await selectTab('Training');
+  await pressTab('Training');
   return phone;
 }
 
@@ -67,7 +67,7 @@ describe('programme', () => {
     await phone.closeApp();
     phone.setNetworkMode('refuse');
     await phone.launchApp();
-    await selectTab('Training');
+    await pressTab('Training');
 
     expect(await screen.findByText('Back squat')).toBeOnTheScreen();
   });

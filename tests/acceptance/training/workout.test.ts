@@ -6,8 +6,8 @@ import { getExerciseId } from '@/dev/fixtures/exerciseFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 import { createProgrammeFixture } from '@/dev/fixtures/programmeFixture';
 import { createDiaryEntryFixtures } from '@/dev/fixtures/recordFixtures';
-import { selectTab } from '@/tests/support/lessons/memberLessonScenario';
 import { fillField, findButton, launchPhone, pressButton } from '@/tests/support/steps/commonSteps';
+import { pressTab } from '@/tests/support/steps/staffSteps';
 import {
   completeSet,
   findSetCheckbox,
@@ -50,7 +50,7 @@ it('logs the first planned set in 3 taps from launch', async () => {
   const { member } = await createScenario();
   await launchPhone({ account: member });
 
-  await selectTab('Training');
+  await pressTab('Training');
   await pressButton('Start session');
   await completeSet('Back squat, set 1');
 
@@ -63,7 +63,7 @@ it('keeps two of three done sets when the app is killed', async () => {
   await completeSet('Back squat, set 2');
 
   await phone.restartApp();
-  await selectTab('Training');
+  await pressTab('Training');
   await pressButton('Resume workout');
 
   expect(await findSetCheckbox('Back squat, set 1')).toBeChecked();
@@ -93,7 +93,7 @@ describe('an entry saved in airplane mode', () => {
   it('survives an offline restart and reaches the server after reconnecting', async () => {
     const { member, plannedSet, phone } = await saveEntryOffline();
     await phone.restartApp();
-    await selectTab('Training');
+    await pressTab('Training');
     expect(await findButton(/1 set · 480 kg/)).toBeOnTheScreen();
 
     phone.setNetworkMode('forward');
@@ -106,7 +106,7 @@ it('replaces an edited entry in its summary and on the server', async () => {
   const { member, plannedSet } = await createScenario();
   await createDiaryEntryFixtures(member, [{ date: '2025-03-10', sets: [plannedSet] }]);
   await launchPhone({ account: member });
-  await selectTab('Training');
+  await pressTab('Training');
   await pressButton(/1 set · 480 kg/);
 
   await pressButton('Edit workout');

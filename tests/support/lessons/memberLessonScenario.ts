@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { HOUR_MS } from '@varco/domain/common/calendar';
 
 import { createCentreFixture } from '@/dev/fixtures/centreFixture';
@@ -6,6 +5,7 @@ import { createLessonFixture } from '@/dev/fixtures/lessonFixture';
 import { createMemberFixture } from '@/dev/fixtures/memberFixture';
 
 import { launchPhone } from '../steps/commonSteps';
+import { pressTab } from '../steps/staffSteps';
 
 /** Creates an active member and a Pilates lesson for 10, by default today in 4 hours. */
 export async function createMemberLessonScenario(lessonOptions = {}) {
@@ -16,12 +16,8 @@ export async function createMemberLessonScenario(lessonOptions = {}) {
   return { centre, member, lesson };
 }
 
-export async function selectTab(name) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
-
 export async function launchLessons(member) {
   const phone = await launchPhone({ account: member });
-  await selectTab('Lessons');
+  await pressTab('Lessons');
   return phone;
 }

@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { selectTab } from '../lessons/memberLessonScenario';
 import { pressButton, pressDialogButton } from './commonSteps';
+import { pressTab } from './staffSteps';
 
 export async function startNextSession() {
-  await selectTab('Training');
+  await pressTab('Training');
   await pressButton('Start session');
 }
 
